@@ -1,1 +1,1 @@
-export {};
+export { convertToToneMark, NEUTRAL_TONE, parseReading, type Syllable } from './tones';

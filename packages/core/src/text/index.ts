@@ -1,1 +1,2 @@
-export {};
+export { countCharacters } from './countCharacters';
+export { extractHanCharacters, extractHanRuns, isHanCharacter } from './hanCharacters';
