@@ -1,0 +1,1 @@
+export { loadSourceGlyphs, type SourceStroke } from './loadSourceGlyphs';

@@ -1,0 +1,20 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+type TableRow = readonly string[];
+
+function getTableUrl(fileName: string): URL {
+  return new URL(`../../tables/${fileName}`, import.meta.url);
+}
+
+/** Reads the rows of a tab-separated file in `tables/`, skipping `#` comment lines. */
+export function readTableRows(fileName: string): TableRow[] {
+  return readFileSync(getTableUrl(fileName), 'utf8')
+    .split(/\r?\n/)
+    .filter((line) => line !== '' && !line.startsWith('#'))
+    .map((line) => line.split('\t'));
+}
+
+export function writeTableRows(fileName: string, comment: string, rows: readonly TableRow[]): void {
+  const lines = [`# ${comment}`, ...rows.map((row) => row.join('\t'))];
+  writeFileSync(getTableUrl(fileName), `${lines.join('\n')}\n`);
+}
