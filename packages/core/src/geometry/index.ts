@@ -1,1 +1,5 @@
+export * from './boundingBox';
+export * from './direction';
 export * from './point';
+export * from './polyline';
+export * from './simplifyPolyline';

@@ -1,1 +1,3 @@
-export {};
+export { describeProportions, type Proportions } from './proportions';
+export { PASSING_SCORE, scoreAttempt, type AttemptScore } from './scores';
+export { findStructureRemarks, type StructureRemark } from './structureRemarks';

@@ -1,1 +1,2 @@
-export {};
+export * from './strokeResult';
+export * from './writingSession';
