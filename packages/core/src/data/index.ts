@@ -1,2 +1,6 @@
+export * from './assetFormat';
 export * from './character';
+export { createCharacterLibrary, type CharacterLibrary } from './characterLibrary';
 export * from './curriculum';
+export { DamagedAssetError } from './decodeAsset';
+export { parseOutlinePath, type OutlineSegment } from './outlinePath';

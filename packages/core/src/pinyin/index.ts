@@ -1,1 +1,2 @@
-export { convertToToneMark, NEUTRAL_TONE, parseReading, type Syllable } from './tones';
+export { parsePinyinQuery, slicePinyinQuery, type PinyinQuery } from './parsePinyinQuery';
+export { convertToToneMark, parseReading, type Syllable } from './tones';
