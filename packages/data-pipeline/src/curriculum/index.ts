@@ -1,0 +1,2 @@
+export { loadLevelLists } from './levelTables';
+export { loadVolumes } from './loadVolumes';

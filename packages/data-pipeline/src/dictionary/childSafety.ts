@@ -1,0 +1,64 @@
+import { splitCell } from '../curriculum/wordCells';
+import { readTableRows } from '../sourceGlyphs/tableFile';
+import { computeOnce } from './collections';
+
+function matchTerms(terms: string): RegExp {
+  return new RegExp(`\\b(?:${terms.trim().split(/\s+/).join('|').replaceAll('_', ' ')})\\b`, 'i');
+}
+
+/** Terms are regular expressions, separated by white space, with `_` for a space. */
+const OBSCENE_TERMS = matchTerms(String.raw`
+  vulgar(?=[),]) obscen\w+ taboo(?=\)) fuck\w* shit\w* bitch\w* bastard cunt dick ass(hole)? (god)?damn\w*
+  sex(?!agenary|tant|tet)\w* (homo|hetero|bi|trans)sexual\w* porn\w* erotic\w* lewd\w* lust(ful|s)? lascivious\w*
+  licentious\w* lecher\w* salacious debauch\w* wanton_woman promiscu\w+ aphrodisiac orgasm\w* masturbat\w+
+  ejaculat\w+ copulat\w+ coitus (have|having)_intercourse make_love fornicat\w+ adulter(y|er|ess|ous) incest\w*
+  rap(e|ed|ist)(?!_\(|seed|_plant) molest\w* prostitut\w+ whore\w* brothel\w* courtesan\w* pimp slut\w* harlot
+  gigolo paramour cuckold\w* concubine\w* extramarital illicit_(love|relations\w*|affair) catamite sodomy
+  penis phallus vagina\w* vulva clitoris testic\w+ scrotum genital\w* genitalia semen sperm(?!_whale) pubic
+  nipples? condom\w* contracepti\w+ abortion impoten\w+ virginity hymen venereal syphilis gonorrh\w+ castrat\w+
+  nude striptease seduc\w+ flirt\w* pervert
+`);
+
+const HARMFUL_TERMS = matchTerms(String.raw`
+  slang derog\w* pejorative offensive(?=[),]) slur curse_word swear_?word insult(?=\)) neologism
+  opium heroin cocaine marijuana cannabis morphine (meth)?amphetamine ketamine narcotics? illegal_drugs?
+  drug_(addict|deal|traffic|abuse|lord|user)\w* (take|taking|use|using|on)_drugs
+  gambl\w+ casino suicid\w+ murder\w* massacre\w* assassin\w* behead\w* decapitat\w+ dismember\w* tortur\w+
+  mutilat\w+ genocide homicide manslaughter corpses? dead_body cadaver carnage bloodbath terroris\w+
+  put_to_death death_(penalty|sentence) execution_(ground|by) executioner hang_oneself
+  (beat|stab|flog|hack|starve|burn|shoot|choke)\w*_(sb_)?(to_death|dead) strangle corporal_punishment
+`);
+
+/** A character may be glossed "to kill", but no example word is about killing, crime or drunkenness. */
+const UNSUITABLE_WORD_TERMS = matchTerms(String.raw`
+  kill(s|ed|er|ing)?(?!_time) slaughter\w* slay exterminat\w+ annihilat\w+ bloody bloodshed gunshot gun_down
+  crimes?_of hooligan\w* gangster\w* kidnap\w* lynch\w* mistress naked drunkard addict\w*
+`);
+
+const getBlockedFragments = computeOnce(
+  () =>
+    new RegExp(
+      readTableRows('dictionary/blockedWords.tsv')
+        .flatMap(([, fragments]) => splitCell(fragments))
+        .join('|'),
+      'u',
+    ),
+);
+
+export function isSafeSense(sense: string): boolean {
+  return !OBSCENE_TERMS.test(sense) && !HARMFUL_TERMS.test(sense);
+}
+
+/** Whether `text` matches the blocklist, which catches what the English senses do not show. */
+export function isBlockedWord(text: string): boolean {
+  return getBlockedFragments().test(text);
+}
+
+/** The test for a word that a syllabus teaches: a slang sense of 小姐 or 同志 does not remove the word. */
+export function hasSafeMainSense([mainSense = '']: readonly string[]): boolean {
+  return isSafeSense(mainSense) && !UNSUITABLE_WORD_TERMS.test(mainSense);
+}
+
+export function hasOnlySafeSenses(senses: readonly string[]): boolean {
+  return hasSafeMainSense(senses) && senses.every(isSafeSense);
+}

@@ -1,0 +1,2 @@
+export { loadWordList } from './exampleWords';
+export { loadDictionary, type DictionaryEntry } from './loadDictionary';
