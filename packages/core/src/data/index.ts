@@ -3,4 +3,5 @@ export * from './character';
 export { createCharacterLibrary, type CharacterLibrary } from './characterLibrary';
 export * from './curriculum';
 export { DamagedAssetError } from './decodeAsset';
+export { getMeaningForReading } from './meaning';
 export { parseOutlinePath, type OutlineSegment } from './outlinePath';

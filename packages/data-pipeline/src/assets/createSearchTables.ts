@@ -1,0 +1,52 @@
+import type { Character, SearchTables } from '@inkgrid/core';
+import type { AssetSources } from './assetSources';
+import { groupValues } from './groupValues';
+import { listSearchEntries, type SearchEntry } from './searchEntries';
+import { createEnglishTerms, createPinyinWordTerms } from './searchTerms';
+
+type CharacterEntry = readonly [character: Character, entryIndex: number];
+
+function groupByCount(
+  pairs: readonly (readonly [count: number, entryIndex: number])[],
+): [number, number[]][] {
+  return [...groupValues(pairs)].sort(([first], [second]) => first - second);
+}
+
+function groupByRadical(characterEntries: readonly CharacterEntry[]): SearchTables['byRadical'] {
+  const groups = groupValues(
+    characterEntries.flatMap(([character, entryIndex]) =>
+      [character, character.dictionaryRadical ?? []]
+        .flat()
+        .map(({ radical, radicalStrokes }) => [radical, [radicalStrokes, entryIndex]] as const),
+    ),
+  );
+  return [...groups].map(([radical, pairs]) => [radical, groupByCount(pairs)]);
+}
+
+/** The entry of each character's commonest reading. */
+function listCharacterEntries(entries: readonly SearchEntry[]): CharacterEntry[] {
+  const groups = groupValues(entries.map(({ character }, entryIndex) => [character, entryIndex]));
+  return [...groups].map(([character, [entryIndex]]) => [character, entryIndex]);
+}
+
+export function createSearchTables({ characters, words, radicals }: AssetSources): SearchTables {
+  const entries = listSearchEntries(characters, words);
+  const characterEntries = listCharacterEntries(entries);
+  const syllables = new Map(entries.map((entry) => [entry.reading, entry]));
+  const readingIndices = new Map([...syllables.keys()].map((reading, index) => [reading, index]));
+  const bySpelling = groupValues(entries.map(({ spelling }, entryIndex) => [spelling, entryIndex]));
+  bySpelling.delete('');
+
+  return {
+    readings: [...syllables.values()].map(({ reading, spelling, tone }) => [reading, spelling, tone]),
+    entryCodes: entries.map(({ character }) => character.code).join(''),
+    entryReadingIndices: entries.map(({ reading }) => readingIndices.get(reading)!),
+    entryStrokeCounts: entries.map(({ character }) => character.totalStrokes),
+    bySpelling: [...bySpelling],
+    byStrokeCount: groupByCount(characterEntries.map(([{ totalStrokes }, index]) => [totalStrokes, index])),
+    radicals,
+    byRadical: groupByRadical(characterEntries),
+    pinyinWords: createPinyinWordTerms(entries, words),
+    englishWords: createEnglishTerms(entries),
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  ASSET_NAMES,
+  getShardAssetName,
+  getVolumeAssetName,
+  type AssetEnvelope,
+  type Catalog,
+} from '@inkgrid/core';
+import type { AssetSources } from './assetSources';
+import { createReadingTable } from './createReadingTable';
+import { createSearchTables } from './createSearchTables';
+import { encodeShard } from './encodeShard';
+import { groupValues } from './groupValues';
+
+const CHARACTERS_PER_SHARD = 64;
+
+function encodeEnvelope<Content>(name: string, content: Content): [string, string] {
+  return [name, JSON.stringify({ name, content } satisfies AssetEnvelope<Content>)];
+}
+
+/** Maps each asset's name to its text. */
+export function encodeAssets(sources: AssetSources): Map<string, string> {
+  const shards = [
+    ...groupValues(
+      sources.characters.map((character, rank) => [Math.floor(rank / CHARACTERS_PER_SHARD), character]),
+    ).values(),
+  ];
+  const catalog: Catalog = shards.map((characters) => characters.map(({ code }) => code).join(''));
+
+  return new Map([
+    ...shards.map((characters, index) => [getShardAssetName(index), encodeShard(characters)] as const),
+    encodeEnvelope(ASSET_NAMES.catalog, catalog),
+    encodeEnvelope(ASSET_NAMES.search, createSearchTables(sources)),
+    encodeEnvelope(ASSET_NAMES.readings, createReadingTable(sources)),
+    encodeEnvelope(ASSET_NAMES.levels, Object.fromEntries(sources.levelLists)),
+    ...sources.volumes.map((volume) => encodeEnvelope(getVolumeAssetName(volume), volume)),
+  ]);
+}

@@ -1,0 +1,45 @@
+import type { Character, Glyph } from '@inkgrid/core';
+import { loadCharacterAnalyses, loadRadicals } from '../analysis';
+import { loadLevelLists, loadVolumes } from '../curriculum';
+import { loadDictionary, loadWordList } from '../dictionary';
+import { loadSourceGlyphs } from '../sourceGlyphs';
+import type { AssetSources } from './assetSources';
+import { groupValues } from './groupValues';
+
+function loadGlyphs(): Map<string, Glyph> {
+  return new Map([...loadSourceGlyphs()].map(([code, strokes]) => [code, { origin: 'font', strokes }]));
+}
+
+function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
+  const analyses = loadCharacterAnalyses();
+  const dictionary = loadDictionary(analyses.keys());
+  const glyphs = loadGlyphs();
+  const levelsByCode = groupValues(
+    [...levelLists].flatMap(([levelId, codes]) => codes.map((code) => [code, levelId] as const)),
+  );
+  const getFrequency = ({ code }: Character): number => dictionary.get(code)!.frequency;
+
+  return [...analyses]
+    .map(([code, analysis]): Character => {
+      const { pinyin, meaning, words } = dictionary.get(code)!;
+      const levels = levelsByCode.get(code) ?? [];
+      return { code, pinyin, ...analysis, meaning, words, levels, glyph: glyphs.get(code) ?? null };
+    })
+    .sort(
+      (first, second) =>
+        getFrequency(second) - getFrequency(first) ||
+        first.totalStrokes - second.totalStrokes ||
+        first.code.codePointAt(0)! - second.code.codePointAt(0)!,
+    );
+}
+
+export function loadAssetSources(): AssetSources {
+  const levelLists = loadLevelLists();
+  return {
+    characters: loadCharacters(levelLists),
+    words: loadWordList(),
+    radicals: loadRadicals(),
+    volumes: loadVolumes(),
+    levelLists,
+  };
+}

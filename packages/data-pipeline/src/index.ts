@@ -1,0 +1,2 @@
+export { openBuiltLibrary, readBuiltAsset } from './assets/builtAssets';
+export { ASSET_DIRECTORY } from './paths';
