@@ -16,7 +16,7 @@ const OBSCENE_TERMS = matchTerms(String.raw`
   gigolo paramour cuckold\w* concubine\w* extramarital illicit_(love|relations\w*|affair) catamite sodomy
   penis phallus vagina\w* vulva clitoris testic\w+ scrotum genital\w* genitalia semen sperm(?!_whale) pubic
   nipples? condom\w* contracepti\w+ abortion impoten\w+ virginity hymen venereal syphilis gonorrh\w+ castrat\w+
-  nude striptease seduc\w+ flirt\w* pervert
+  nude striptease seduc\w+ flirt\w* pervert cunnilingus fellatio amorous gay(?!;_bright) lesbian
 `);
 
 const HARMFUL_TERMS = matchTerms(String.raw`
@@ -35,30 +35,28 @@ const UNSUITABLE_WORD_TERMS = matchTerms(String.raw`
   crimes?_of hooligan\w* gangster\w* kidnap\w* lynch\w* mistress naked drunkard addict\w*
 `);
 
-const getBlockedFragments = computeOnce(
-  () =>
-    new RegExp(
-      readTableRows('dictionary/blockedWords.tsv')
-        .flatMap(([, fragments]) => splitCell(fragments))
-        .join('|'),
-      'u',
-    ),
-);
+function readEntries(fileName: string): string[] {
+  return readTableRows(`dictionary/${fileName}`).flatMap(([, cell]) => splitCell(cell));
+}
+
+const getBlockedPattern = computeOnce(() => new RegExp(readEntries('blockedWords.tsv').join('|'), 'u'));
+const getAllowedWords = computeOnce(() => new Set(readEntries('allowedWords.tsv')));
 
 export function isSafeSense(sense: string): boolean {
   return !OBSCENE_TERMS.test(sense) && !HARMFUL_TERMS.test(sense);
 }
 
-/** Whether `text` matches the blocklist, which catches what the English senses do not show. */
-export function isBlockedWord(text: string): boolean {
-  return getBlockedFragments().test(text);
+function isSafeMainSense(sense: string): boolean {
+  return isSafeSense(sense) && !UNSUITABLE_WORD_TERMS.test(sense);
 }
 
-/** The test for a word that a syllabus teaches: a slang sense of 小姐 or 同志 does not remove the word. */
-export function hasSafeMainSense([mainSense = '']: readonly string[]): boolean {
-  return isSafeSense(mainSense) && !UNSUITABLE_WORD_TERMS.test(mainSense);
-}
-
-export function hasOnlySafeSenses(senses: readonly string[]): boolean {
-  return hasSafeMainSense(senses) && senses.every(isSafeSense);
+/**
+ * Whether children may see the word `text`. The first of `senses` is its main sense. The tables decide first,
+ * because English senses do not show every problem.
+ */
+export function isSafeWord(text: string, senses: readonly string[]): boolean {
+  if (getAllowedWords().has(text)) {
+    return true;
+  }
+  return !getBlockedPattern().test(text) && isSafeMainSense(senses[0] ?? '') && senses.every(isSafeSense);
 }

@@ -6,8 +6,7 @@ import { findStandardForm } from './standardForms';
 
 const MAX_MEANING_LENGTH = 60;
 const MAX_GLOSS_COUNT = 4;
-/** A semicolon that is not inside parentheses. */
-const GLOSS_SEPARATOR = /; (?![^(]*\))/;
+const MAX_GLOSSES_PER_SENSE = 2;
 const RELATION_LABELS = { traditional: 'traditional form of', variant: 'variant of' };
 
 /** How often the traditional form of `entry` occurs in words with the entry's reading. */
@@ -23,7 +22,7 @@ function interleaveGlosses(sensesByEntry: readonly Sense[][]): string[] {
   const glosses = sensesByEntry.flatMap((senses, entryIndex) =>
     senses
       .filter((sense) => sense.senseClass === bestClass)
-      .flatMap((sense) => sense.text.split(GLOSS_SEPARATOR))
+      .flatMap((sense) => sense.glosses.slice(0, MAX_GLOSSES_PER_SENSE))
       .map((text, glossIndex) => ({ text, rank: glossIndex + entryIndex })),
   );
   return [...new Set(glosses.sort((a, b) => a.rank - b.rank).map((gloss) => gloss.text))];
@@ -39,7 +38,11 @@ function joinGlosses(glosses: readonly string[]): string | undefined {
 
 function summarizeEntries(entries: readonly CedictEntry[]): string | undefined {
   const sortedEntries =
-    entries.length > 1 ? entries.toSorted((a, b) => countUsage(b) - countUsage(a)) : entries;
+    entries.length > 1
+      ? entries.toSorted(
+          (a, b) => Number(a.isProperName) - Number(b.isProperName) || countUsage(b) - countUsage(a),
+        )
+      : entries;
   return joinGlosses(interleaveGlosses(sortedEntries.map(extractSenses)));
 }
 

@@ -5,8 +5,8 @@ import { findWordWithReading } from './readings';
 
 const MAX_EXAMPLE_COUNT = 6;
 const WORD_LIST_LENGTH = 30_000;
-/** Rare words are examples only while a character has fewer than this many others. */
-const MIN_EXAMPLE_COUNT = 2;
+/** A character that is in no modern word shows this many rare ones. */
+const MAX_RARE_EXAMPLE_COUNT = 2;
 
 export function convertToWord({ text, pinyin }: Word): Word {
   return { text, pinyin };
@@ -15,7 +15,8 @@ export function convertToWord({ text, pinyin }: Word): Word {
 function listCandidates(code: string): LexiconWord[] {
   const simplifiedWords = findWordsWithCharacter(code);
   const words = simplifiedWords.length > 0 ? simplifiedWords : findTraditionalWords(code);
-  return words.filter((word, index) => word.tier < TIERS.rare || index < MIN_EXAMPLE_COUNT);
+  const modernWords = words.filter((word) => word.tier <= TIERS.modern);
+  return modernWords.length > 0 ? modernWords : words.slice(0, MAX_RARE_EXAMPLE_COUNT);
 }
 
 /** The best words with `code`, among them one for each of its `readings` that has a word. */

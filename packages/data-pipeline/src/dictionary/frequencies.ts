@@ -1,6 +1,8 @@
 import { dict } from '@node-rs/jieba/dict.js';
 
+import { getWordEntries } from './cedict';
 import { computeOnce } from './collections';
+import { getGb2312Characters } from './gb2312';
 
 const getWordCounts = computeOnce(() => {
   const counts = new Map<string, number>();
@@ -14,7 +16,10 @@ const getCharacterCounts = computeOnce(() => {
   const counts = new Map<string, number>();
   for (const [word, count] of getWordCounts()) {
     for (const code of word) {
-      counts.set(code, (counts.get(code) ?? 0) + count);
+      // The corpus has mojibake, which would rank 鈥 and 銆 among the common characters.
+      if (getGb2312Characters().has(code) || getWordEntries().has(word)) {
+        counts.set(code, (counts.get(code) ?? 0) + count);
+      }
     }
   }
   return counts;

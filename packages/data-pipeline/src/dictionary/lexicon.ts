@@ -4,112 +4,121 @@ import { pinyin as spellText } from 'pinyin-pro';
 
 import { readHskWords } from '../curriculum/levelTables';
 import { readVolumes } from '../curriculum/textbookTables';
-import { parseWord, splitCell } from '../curriculum/wordCells';
+import { parseWord } from '../curriculum/wordCells';
 import { readTableRows } from '../sourceGlyphs/tableFile';
 import { getWordEntries, type CedictEntry } from './cedict';
-import { hasOnlySafeSenses, hasSafeMainSense, isBlockedWord } from './childSafety';
+import { isSafeWord } from './childSafety';
 import { computeOnce, indexItems } from './collections';
 import { getWordFrequency } from './frequencies';
+import { isDatedSense } from './senses';
 
-/** Lower tiers rank first. `modern` words are in pinyin-pro's list of modern Chinese; `rare` ones are not. */
+/** Lower tiers rank first: textbooks and HSK 1–4, HSK 5–9, other words in current use, and the rest. */
 export const TIERS = { basic: 0, advanced: 1, modern: 2, rare: 3 } as const;
+
+interface TextbookWord extends Word {
+  /** The first grade that teaches the word. */
+  grade: number;
+}
 
 export interface LexiconWord extends Word {
   traditional: string;
   tier: number;
   frequency: number;
-  /** The first textbook grade that teaches the word. */
+  /** Null unless a textbook teaches the word. */
   grade: number | null;
 }
 
 const MAX_WORD_LENGTH = 4;
-const OBSOLETE_SENSE = /^\((old|archaic|literary|dialect|Tw|Cantonese|HK)\b|^(old |archaic )?variant of /;
+/** pinyin-pro's list of modern words omits transparent compounds such as 猪肉; their frequency admits them. */
+const MIN_COMPOUND_FREQUENCY = 100;
 const MODERN_WORDS: Partial<Record<string, (string | number)[]>> = modernWords;
 
-function readTextbookWords(): Map<string, Word & { grade: number }> {
+const getTextbookWords = computeOnce(() => {
   const words = readVolumes()
     .toSorted((a, b) => b.grade - a.grade)
     .flatMap(({ grade, lessons }) =>
       lessons.flatMap((lesson) => lesson.words.map((word) => ({ ...word, grade }))),
     );
-  return new Map(words.map((word) => [word.text, word]));
-}
+  return new Map<string, TextbookWord>(words.map((word) => [word.text, word]));
+});
 
-function readWordReadings(): Map<string, readonly string[]> {
-  const words = readTableRows('dictionary/wordReadings.tsv').flatMap(([cell]) =>
-    splitCell(cell).map(parseWord),
-  );
+const getSyllabusTiers = computeOnce(
+  () =>
+    new Map<string, number>([
+      ...readHskWords('5-9').map((text) => [text, TIERS.advanced] as const),
+      ...[...readHskWords('1-4'), ...getTextbookWords().keys()].map((text) => [text, TIERS.basic] as const),
+    ]),
+);
+
+const getPinyinOverrides = computeOnce(() => {
+  const words = readTableRows('dictionary/wordReadings.tsv').map(([entry]) => parseWord(entry));
   return new Map(words.map((word) => [word.text, word.pinyin]));
+});
+
+function isCurrentEntry({ senses: [mainSense] }: CedictEntry): boolean {
+  return !isDatedSense(mainSense) && !/^(\w+ )?variant of /.test(mainSense);
 }
 
-/** Among homographs, prefers a common noun in current use, and then the reading that pinyin-pro gives. */
-function selectEntry(text: string, entries: readonly CedictEntry[]): CedictEntry | undefined {
-  const scoreEntry = (entry: CedictEntry): number =>
-    (entry.isProperName ? 0 : 4) +
-    (OBSOLETE_SENSE.test(entry.senses[0]) ? 0 : 2) +
-    (entry.pinyin.join(' ') === MODERN_WORDS[text]?.[0] ? 1 : 0);
-  return entries.toSorted((a, b) => scoreEntry(b) - scoreEntry(a))[0];
+/** Common words before proper names, then those in current use, then the reading that pinyin-pro gives. */
+function sortHomographs(entries: readonly CedictEntry[]): CedictEntry[] {
+  const hasDefaultReading = (entry: CedictEntry): boolean =>
+    entry.pinyin.join(' ') === MODERN_WORDS[entry.simplified]?.[0];
+  return entries.toSorted(
+    (a, b) =>
+      Number(a.isProperName) - Number(b.isProperName) ||
+      Number(isCurrentEntry(b)) - Number(isCurrentEntry(a)) ||
+      Number(hasDefaultReading(b)) - Number(hasDefaultReading(a)),
+  );
 }
 
 /** The tier of a word that no syllabus teaches, or null if it is no example for children. */
-function findDictionaryTier(entry: CedictEntry, homographs: readonly CedictEntry[]): number | null {
-  const text = entry.simplified;
-  if (entry.isProperName || entry.pinyin.length > MAX_WORD_LENGTH || isBlockedWord(text)) {
+function findDictionaryTier(text: string, homographs: readonly CedictEntry[]): number | null {
+  const [entry] = homographs;
+  const senses = homographs.flatMap((homograph) => homograph.senses);
+  if (entry.isProperName || entry.pinyin.length > MAX_WORD_LENGTH || !isSafeWord(text, senses)) {
     return null;
   }
-  if (!homographs.every((homograph) => hasOnlySafeSenses(homograph.senses))) {
-    return null;
-  }
-  return text in MODERN_WORDS && !OBSOLETE_SENSE.test(entry.senses[0]) ? TIERS.modern : TIERS.rare;
+  const isCommonCompound = entry.pinyin.length === 2 && getWordFrequency(text) >= MIN_COMPOUND_FREQUENCY;
+  return (text in MODERN_WORDS || isCommonCompound) && isCurrentEntry(entry) ? TIERS.modern : TIERS.rare;
 }
 
-function buildLexicon(): LexiconWord[] {
-  const textbookWords = readTextbookWords();
-  const wordReadings = readWordReadings();
-  const hskTiers = new Map<string, number>([
-    ...readHskWords('5-9').map((text) => [text, TIERS.advanced] as const),
-    ...readHskWords('1-4').map((text) => [text, TIERS.basic] as const),
-  ]);
-  const findTier = (
-    text: string,
-    entry: CedictEntry | undefined,
-    homographs: CedictEntry[],
-  ): number | null => {
-    const syllabusTier = textbookWords.has(text) ? TIERS.basic : hskTiers.get(text);
-    if (syllabusTier === undefined) {
-      return entry ? findDictionaryTier(entry, homographs) : null;
-    }
-    const isSafe = textbookWords.has(text) || hasSafeMainSense(entry?.senses ?? []);
-    return isSafe && !isBlockedWord(text) ? syllabusTier : null;
-  };
+function findTier(text: string, homographs: readonly CedictEntry[]): number | null {
+  const syllabusTier = getSyllabusTiers().get(text);
+  if (syllabusTier === undefined) {
+    return findDictionaryTier(text, homographs);
+  }
+  // A taught word is judged by its main sense alone: the slang senses of 小姐 and 同志 do not remove them.
+  const checkedSenses = getTextbookWords().has(text) ? [] : (homographs[0]?.senses.slice(0, 1) ?? []);
+  return isSafeWord(text, checkedSenses) ? syllabusTier : null;
+}
 
-  const texts = new Set([...textbookWords.keys(), ...hskTiers.keys(), ...getWordEntries().keys()]);
-  return [...texts].flatMap((text) => {
-    const homographs = getWordEntries().get(text) ?? [];
-    const entry = selectEntry(text, homographs);
-    const tier = findTier(text, entry, homographs);
-    if (tier === null) {
-      return [];
-    }
-    const textbookWord = textbookWords.get(text);
-    return {
-      text,
-      pinyin:
-        wordReadings.get(text) ??
-        textbookWord?.pinyin ??
-        entry?.pinyin ??
-        spellText(text, { type: 'array', toneSandhi: false }),
-      traditional: entry?.traditional ?? text,
-      tier,
-      frequency: getWordFrequency(text),
-      grade: textbookWord?.grade ?? null,
-    };
-  });
+function buildWord(text: string): LexiconWord | null {
+  const homographs = sortHomographs(getWordEntries().get(text) ?? []);
+  const tier = findTier(text, homographs);
+  if (tier === null) {
+    return null;
+  }
+  const entry = homographs.at(0);
+  const textbookWord = getTextbookWords().get(text);
+  return {
+    text,
+    pinyin:
+      getPinyinOverrides().get(text) ??
+      textbookWord?.pinyin ??
+      entry?.pinyin ??
+      spellText(text, { type: 'array', toneSandhi: false }),
+    traditional: entry?.traditional ?? text,
+    tier,
+    frequency: getWordFrequency(text),
+    grade: textbookWord?.grade ?? null,
+  };
 }
 
 /** Every word that children may see, by tier and then by frequency. */
 export const getLexicon = computeOnce(() =>
-  buildLexicon().sort((a, b) => a.tier - b.tier || b.frequency - a.frequency),
+  [...new Set([...getSyllabusTiers().keys(), ...getWordEntries().keys()])]
+    .flatMap((text) => buildWord(text) ?? [])
+    .sort((a, b) => a.tier - b.tier || b.frequency - a.frequency),
 );
 
 const getTextIndex = computeOnce(() => new Map(getLexicon().map((word) => [word.text, word])));

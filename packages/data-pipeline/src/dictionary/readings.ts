@@ -12,7 +12,12 @@ import { ANY_READING, findChineseMeanings } from './meaningTables';
 import { extractSenses, SENSE_CLASSES } from './senses';
 
 const getReadingOverrides = computeOnce(
-  () => new Map(readTableRows('dictionary/readings.tsv').map(([code, cell]) => [code, splitCell(cell)])),
+  () =>
+    new Map(
+      ['dictionary/unihanReadings.tsv', 'dictionary/readings.tsv']
+        .flatMap(readTableRows)
+        .map(([code, cell]) => [code, splitCell(cell)]),
+    ),
 );
 
 const getTextbookItems = computeOnce(() =>
@@ -43,19 +48,22 @@ function listRequiredReadings(code: string): string[] {
   return [...explainedReadings, ...taughtReadings].filter((reading) => reading !== ANY_READING);
 }
 
-/** The candidates that have a current sense in CC-CEDICT, or that it lists and a modern word uses. */
+/**
+ * The candidates that have a sense in CC-CEDICT and, except for the default reading, a modern word. A character
+ * that is in no modern word keeps each reading with a current sense.
+ */
 function listAttestedReadings(code: string, candidates: readonly string[]): string[] {
-  const entries = findCharacterEntries(code);
   const modernWords = findWordsWithCharacter(code).filter((word) => word.tier <= TIERS.modern);
   const usedReadings = new Set(modernWords.flatMap((word) => findSyllables(word, code)));
-  return candidates.filter((reading) =>
-    entries.some(
-      (entry) =>
-        entry.pinyin[0] === reading &&
-        (usedReadings.has(reading) ||
-          extractSenses(entry).some((sense) => sense.senseClass === SENSE_CLASSES.current)),
-    ),
-  );
+  return candidates.filter((reading, index) => {
+    const senses = findCharacterEntries(code)
+      .filter((entry) => entry.pinyin[0] === reading)
+      .flatMap(extractSenses);
+    if (index === 0 || usedReadings.has(reading)) {
+      return senses.length > 0;
+    }
+    return usedReadings.size === 0 && senses.some((sense) => sense.senseClass === SENSE_CLASSES.current);
+  });
 }
 
 /** The corpus has no readings, so occurrences of `code` as a word by itself count for `defaultReading`. */
