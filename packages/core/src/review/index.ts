@@ -1,1 +1,1 @@
-export {};
+export { countDaysUntilReview, isReviewDue, recordReviewPass } from './reviewSchedule';

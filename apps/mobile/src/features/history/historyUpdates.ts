@@ -1,0 +1,139 @@
+import { getLocalDay } from '@inkgrid/core';
+import { serializeValue } from '../../store/storedValue';
+import type { AppThunk } from '../appState/appThunk';
+import { applyAttemptToFavorite, favoritesTable } from '../favorites/favoritesSlice';
+import { getHistoryId, type Profile } from '../profiles/profileSchema';
+import { applyAttemptToTest, testsTable } from '../tests/testsSlice';
+import {
+  attemptRecordSchema,
+  type AttemptRecord,
+  type FinishedAttempt,
+  type StartedAttempt,
+} from './attempt';
+import { findLastAttemptNumber, getAttemptKey, readAttemptRecord } from './attemptLog';
+import { addAttemptToCharacterTotals, characterTotalsTable } from './characterTotalsSlice';
+import {
+  addAttemptToProgress,
+  createProgress,
+  EMPTY_PROGRESS,
+  progressTable,
+  selectProgress,
+} from './progressSlice';
+import { startedAttemptsTable } from './startedAttemptsSlice';
+
+export type AttemptOutcome = Pick<
+  FinishedAttempt,
+  'state' | 'score' | 'structureScore' | 'misses' | 'isGivenUp' | 'encodedStrokes'
+>;
+
+export const ABANDONED_OUTCOME: AttemptOutcome = {
+  state: 'abandoned',
+  score: 0,
+  structureScore: 0,
+  misses: 0,
+  encodedStrokes: '',
+};
+
+const HISTORY_TABLES = [progressTable, startedAttemptsTable, characterTotalsTable, testsTable];
+
+/** Updates every table from `record`. A row that already includes it is unchanged, so a replay is safe. */
+function applyRecord(profile: Profile, record: AttemptRecord): AppThunk {
+  return (dispatch, getState, { enqueueStateWrites }) => {
+    const state = getState();
+    const historyId = getHistoryId(profile);
+    if (record.state === 'completed') {
+      const totals = characterTotalsTable.getRows(state.characterTotals, historyId)[record.code];
+      dispatch(characterTotalsTable.putRows(historyId, [addAttemptToCharacterTotals(totals, record)]));
+
+      const favorite = favoritesTable.getRows(state.favorites, profile.id)[record.code];
+      const updatedFavorite = applyAttemptToFavorite(favorite, record);
+      if (updatedFavorite) dispatch(favoritesTable.putRows(profile.id, [updatedFavorite]));
+
+      const test = record.testItem && testsTable.getRows(state.tests, historyId)[record.testItem.testId];
+      if (test) dispatch(testsTable.putRows(historyId, [applyAttemptToTest(test, record)]));
+    }
+    dispatch(startedAttemptsTable.removeRows(historyId, [record.id]));
+    dispatch(
+      progressTable.putRows(historyId, [addAttemptToProgress(selectProgress(state, historyId), record)]),
+    );
+    enqueueStateWrites();
+  };
+}
+
+/** Writes the attempt's record, then the tables. The history must be open. */
+export function recordAttempt(
+  profile: Profile,
+  startedAttempt: StartedAttempt,
+  outcome: AttemptOutcome,
+  finishedAt: number,
+): AppThunk<AttemptRecord> {
+  return (dispatch, getState, { clock, storage, enqueueStateWrites }) => {
+    const historyId = getHistoryId(profile);
+    const totals = characterTotalsTable.getRows(getState().characterTotals, historyId)[startedAttempt.code];
+    const record = attemptRecordSchema.parse({
+      ...startedAttempt,
+      ...outcome,
+      number: selectProgress(getState(), historyId).attemptCount + 1,
+      finishedAt,
+      localDay: getLocalDay(finishedAt, clock.getUtcOffsetMinutes(finishedAt)),
+      previousNumbers: totals?.latestNumbers ?? [],
+    });
+    // A replay of the record needs the profile, test and favourites as they are now.
+    enqueueStateWrites();
+    storage.enqueueWrite(getAttemptKey(historyId, record.number), serializeValue(record));
+    dispatch(applyRecord(profile, record));
+    return record;
+  };
+}
+
+/** Applies the records after the last one that the stored progress includes. */
+function replayRecords(profile: Profile): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage, tableStorage }) => {
+    const historyId = getHistoryId(profile);
+    const isProgressUnreadable =
+      selectProgress(getState(), historyId) === EMPTY_PROGRESS &&
+      !tableStorage.isComplete(progressTable, historyId);
+    if (isProgressUnreadable) {
+      dispatch(
+        progressTable.putRows(historyId, [createProgress(await findLastAttemptNumber(storage, historyId))]),
+      );
+    }
+    for (;;) {
+      const progress = selectProgress(getState(), historyId);
+      const attemptCount = progress.attemptCount + 1;
+      const result = await readAttemptRecord(storage, historyId, attemptCount);
+      if (result.status === 'absent') return;
+      if (result.status === 'ok') dispatch(applyRecord(profile, result.data));
+      // Skipping the number of an unreadable record keeps the next attempt from overwriting it.
+      else dispatch(progressTable.putRows(historyId, [{ ...progress, attemptCount }]));
+    }
+  };
+}
+
+/**
+ * Loads the tables that an attempt updates, finishes an update that a kill interrupted, and abandons the
+ * attempts left in progress. Must run as a history task. Resolves to false when storage is unavailable.
+ */
+export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { tableStorage, recoveredHistoryIds }) => {
+    const historyId = getHistoryId(profile);
+    if (recoveredHistoryIds.has(historyId)) return true;
+    const results = await Promise.all([
+      tableStorage.open([favoritesTable], profile.id),
+      tableStorage.open(HISTORY_TABLES, historyId),
+    ]);
+    if (results.includes(false)) return false;
+    try {
+      await dispatch(replayRecords(profile));
+    } catch {
+      return false;
+    }
+    for (const attempt of Object.values(
+      startedAttemptsTable.getRows(getState().startedAttempts, historyId),
+    )) {
+      dispatch(recordAttempt(profile, attempt, ABANDONED_OUTCOME, attempt.startedAt));
+    }
+    recoveredHistoryIds.add(historyId);
+    return true;
+  };
+}

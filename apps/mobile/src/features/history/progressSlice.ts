@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { countSchema } from '../../store/fieldSchemas';
+import { createTable } from '../../store/table';
+import type { RootState } from '../appState/rootReducer';
+import { attemptNumberSchema, type FinishedAttempt } from './attempt';
+
+const ROW_ID = 'progress';
+/** The 30 days of the longest chart, and a margin for days that a wrong clock added. */
+const MAX_DAY_COUNT = 35;
+
+const progressSchema = z.object({
+  /** The totals cover the attempts from this number to `attemptCount`. */
+  firstAttemptNumber: attemptNumberSchema,
+  attemptCount: countSchema,
+  completedCount: countSchema,
+  scoreSum: countSchema,
+  /** `[localDay, completedCount]`, in order of last use. */
+  dayCounts: z.array(z.tuple([z.int(), countSchema])),
+});
+
+export type Progress = z.infer<typeof progressSchema>;
+type DayCount = Progress['dayCounts'][number];
+
+function addDayCount(dayCounts: DayCount[], [localDay, count]: DayCount): DayCount[] {
+  const previousCount = dayCounts.find(([day]) => day === localDay)?.[1] ?? 0;
+  const otherDayCounts = dayCounts.filter(([day]) => day !== localDay).slice(1 - MAX_DAY_COUNT);
+  return [...otherDayCounts, [localDay, previousCount + count]];
+}
+
+function mergeProgress(older: Progress, newer: Progress): Progress {
+  if (newer.firstAttemptNumber <= older.firstAttemptNumber) return newer;
+  return {
+    firstAttemptNumber: older.firstAttemptNumber,
+    attemptCount: newer.attemptCount,
+    completedCount: older.completedCount + newer.completedCount,
+    scoreSum: older.scoreSum + newer.scoreSum,
+    dayCounts: newer.dayCounts.reduce(addDayCount, older.dayCounts),
+  };
+}
+
+export const progressTable = createTable({
+  name: 'progress',
+  rowSchema: progressSchema,
+  maxPageLength: 1000,
+  getRowId: () => ROW_ID,
+  mergeRows: mergeProgress,
+});
+
+/** Totals that start after `attemptCount` attempts. */
+export function createProgress(attemptCount: number): Progress {
+  return {
+    firstAttemptNumber: attemptCount + 1,
+    attemptCount,
+    completedCount: 0,
+    scoreSum: 0,
+    dayCounts: [],
+  };
+}
+
+export const EMPTY_PROGRESS = createProgress(0);
+
+export function addAttemptToProgress(progress: Progress, attempt: FinishedAttempt): Progress {
+  if (attempt.state === 'abandoned') return { ...progress, attemptCount: attempt.number };
+  return {
+    firstAttemptNumber: progress.firstAttemptNumber,
+    attemptCount: attempt.number,
+    completedCount: progress.completedCount + 1,
+    scoreSum: progress.scoreSum + attempt.score,
+    dayCounts: addDayCount(progress.dayCounts, [attempt.localDay, 1]),
+  };
+}
+
+export function selectProgress(state: RootState, historyId: string | null): Progress {
+  return progressTable.getRows(state.progress, historyId)[ROW_ID] ?? EMPTY_PROGRESS;
+}

@@ -1,0 +1,50 @@
+import { DEVICE_OWNER_ID, getOwnerPrefix } from '../../store/storageKeys';
+import { unloadOwner } from '../../store/table';
+import type { AppThunk } from '../appState/appThunk';
+import { cleanupTable } from './cleanupSlice';
+import { getHistoryId } from './profileSchema';
+import { profilesTable, selectProfiles } from './profilesSlice';
+
+/** Removes the keys of `ownerId`, then its marker. After a failure the marker stays, for `resumeCleanup`. */
+export function removeOwnerKeys(ownerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    try {
+      await storage.removeKeys(getOwnerPrefix(ownerId));
+    } catch {
+      return;
+    }
+    dispatch(cleanupTable.removeRows(DEVICE_OWNER_ID, [ownerId]));
+  };
+}
+
+/** Marks and unloads `ownerId`. The caller drops the profile's reference to it in the same tick. */
+export function discardOwner(ownerId: string): AppThunk {
+  return (dispatch, _getState, { tableStorage, runMaintenanceTask, saveState }) => {
+    dispatch(cleanupTable.putRows(DEVICE_OWNER_ID, [{ ownerId }]));
+    tableStorage.close(ownerId);
+    dispatch(unloadOwner(ownerId));
+    void runMaintenanceTask(async () => {
+      // Until the profile's change is stored, a kill would bring the reference back.
+      if (await saveState()) await dispatch(removeOwnerKeys(ownerId));
+    });
+  };
+}
+
+/** Finishes the removals that a kill or a storage failure interrupted. */
+export function resumeCleanup(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { tableStorage, runMaintenanceTask, saveState }) =>
+    runMaintenanceTask(async () => {
+      const ownerIds = Object.keys(cleanupTable.getRows(getState().cleanup, DEVICE_OWNER_ID));
+      // An unreadable page may hold a profile that refers to a marked owner.
+      if (ownerIds.length === 0 || !tableStorage.isComplete(profilesTable, DEVICE_OWNER_ID)) return;
+      const referencedIds = selectProfiles(getState()).flatMap((profile) => [
+        profile.id,
+        getHistoryId(profile),
+      ]);
+      if (!(await saveState())) return;
+      for (const ownerId of ownerIds) {
+        if (referencedIds.includes(ownerId)) dispatch(cleanupTable.removeRows(DEVICE_OWNER_ID, [ownerId]));
+        else await dispatch(removeOwnerKeys(ownerId));
+      }
+    });
+}
