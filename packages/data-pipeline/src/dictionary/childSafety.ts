@@ -15,12 +15,12 @@ const OBSCENE_TERMS = matchTerms(String.raw`
   rap(e|ed|ist)(?!_\(|seed|_plant) molest\w* prostitut\w+ whore\w* brothel\w* courtesan\w* pimp slut\w* harlot
   gigolo paramour cuckold\w* concubine\w* extramarital illicit_(love|relations\w*|affair) catamite sodomy
   penis phallus vagina\w* vulva clitoris testic\w+ scrotum genital\w* genitalia semen sperm(?!_whale) pubic
-  nipples? condom\w* contracepti\w+ abortion impoten\w+ virginity hymen venereal syphilis gonorrh\w+ castrat\w+
+  nipples? condoms? contracepti\w+ abortion impoten\w+ virginity hymen venereal syphilis gonorrh\w+ castrat\w+
   nude striptease seduc\w+ flirt\w* pervert cunnilingus fellatio amorous gay(?!;_bright) lesbian
 `);
 
 const HARMFUL_TERMS = matchTerms(String.raw`
-  slang derog\w* pejorative offensive(?=[),]) slur curse_word swear_?word insult(?=\)) neologism
+  slang derog\w* pejorative offensive(?=[),]) slur curse_word euphemistic_(variant|equivalent) swear_?word insult(?=\)) neologism
   opium heroin cocaine marijuana cannabis morphine (meth)?amphetamine ketamine narcotics? illegal_drugs?
   drug_(addict|deal|traffic|abuse|lord|user)\w* (take|taking|use|using|on)_drugs
   gambl\w+ casino suicid\w+ murder\w* massacre\w* assassin\w* behead\w* decapitat\w+ dismember\w* tortur\w+
@@ -46,17 +46,12 @@ export function isSafeSense(sense: string): boolean {
   return !OBSCENE_TERMS.test(sense) && !HARMFUL_TERMS.test(sense);
 }
 
-function isSafeMainSense(sense: string): boolean {
-  return isSafeSense(sense) && !UNSUITABLE_WORD_TERMS.test(sense);
+/** The first of `senses` is the main sense, which is held to a stricter test. */
+export function hasOnlySafeSenses(senses: readonly string[]): boolean {
+  return senses.every(isSafeSense) && !UNSUITABLE_WORD_TERMS.test(senses[0] ?? '');
 }
 
-/**
- * Whether children may see the word `text`. The first of `senses` is its main sense. The tables decide first,
- * because English senses do not show every problem.
- */
+/** Whether children may see the word `text`. The tables decide first, because English senses do not show everything. */
 export function isSafeWord(text: string, senses: readonly string[]): boolean {
-  if (getAllowedWords().has(text)) {
-    return true;
-  }
-  return !getBlockedPattern().test(text) && isSafeMainSense(senses[0] ?? '') && senses.every(isSafeSense);
+  return getAllowedWords().has(text) || (!getBlockedPattern().test(text) && hasOnlySafeSenses(senses));
 }
