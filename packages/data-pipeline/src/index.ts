@@ -1,2 +1,2 @@
-export { openBuiltLibrary, readBuiltAsset } from './assets/builtAssets';
+export { BUILD_STAMP_FILE, openBuiltLibrary, readBuiltAsset } from './assets/builtAssets';
 export { ASSET_DIRECTORY } from './paths';

@@ -1,31 +1,58 @@
 import { extractHanRuns } from '../text';
 import type { ReadingTable } from './assetFormat';
 
+export type TextAnnotator = (text: string) => string[];
+
 /** Bounds the lookahead, which keeps the time linear in the length of the text. */
-const MAX_WORD_LENGTH = 8;
+const MAX_WORD_UNITS = 16;
 
-function getCommonestReading(table: ReadingTable, code: string): string {
-  return table[code]?.split('|', 1)[0] ?? '';
+interface WordEntry {
+  codes: string[];
+  cost: number;
+  /** Empty when each character has its commonest reading. */
+  syllables: string[];
 }
 
-/** The syllables of the longest word that `text` starts with, or of its first character, `firstCode`. */
-function readLongestWord(table: ReadingTable, text: string, firstCode: string): string[] {
-  for (const entry of table[firstCode]?.split('|').slice(1) ?? []) {
-    const [word, ...syllables] = entry.split(' ');
-    if (!text.startsWith(word)) continue;
-    return syllables.length > 0 ? syllables : Array.from(word, (code) => getCommonestReading(table, code));
-  }
-  return [getCommonestReading(table, firstCode)];
+function parseEntry(entry: string): WordEntry {
+  const [text, cost, ...syllables] = entry.split(' ');
+  return { codes: Array.from(text), cost: Number(cost), syllables };
 }
 
-/** One reading for each item of `extractHanCharacters(text)`. A word never spans punctuation or a space. */
-export function annotateText(table: ReadingTable, text: string): string[] {
-  return extractHanRuns(text).flatMap((codes) => {
-    const readings: string[] = [];
-    while (readings.length < codes.length) {
-      const remainingCodes = codes.slice(readings.length, readings.length + MAX_WORD_LENGTH);
-      readings.push(...readLongestWord(table, remainingCodes.join(''), remainingCodes[0]));
+/** Splits `codes` into the words of least total cost. A run that is one word is never split. */
+function splitRun(codes: readonly string[], listEntries: (code: string) => string[]): WordEntry[] {
+  const totalCosts = new Array<number>(codes.length + 1).fill(Infinity);
+  const firstWords = new Array<WordEntry>(codes.length);
+  totalCosts[codes.length] = 0;
+  let remainingText = '';
+  for (let start = codes.length - 1; start >= 0; start--) {
+    remainingText = codes[start] + remainingText.slice(0, MAX_WORD_UNITS);
+    for (const entry of listEntries(codes[start])) {
+      if (!remainingText.startsWith(entry.slice(0, entry.indexOf(' ')))) continue;
+      const word = parseEntry(entry);
+      if (word.codes.length === codes.length) return [word];
+      const totalCost = word.cost + totalCosts[start + word.codes.length];
+      if (totalCost < totalCosts[start]) [totalCosts[start], firstWords[start]] = [totalCost, word];
     }
-    return readings;
-  });
+  }
+  const words: WordEntry[] = [];
+  for (let start = 0; start < codes.length; start += firstWords[start].codes.length)
+    words.push(firstWords[start]);
+  return words;
+}
+
+/**
+ * The annotator gives one reading for each item of `extractHanCharacters(text)`, from the word that it is in.
+ * Longer words win unless they are unlikely: 他的士兵 does not contain 的士.
+ */
+export function createTextAnnotator(table: ReadingTable): TextAnnotator {
+  const rows = new Map(table.map((row) => [row.slice(0, row.indexOf(' ')), row]));
+  const getRow = (code: string): string => rows.get(code) ?? `${code} 0 `;
+  const listEntries = (code: string): string[] => getRow(code).split('|');
+  const getCommonestReading = (code: string): string =>
+    parseEntry(getRow(code).split('|', 1)[0]).syllables[0];
+
+  return (text) =>
+    extractHanRuns(text)
+      .flatMap((codes) => splitRun(codes, listEntries))
+      .flatMap(({ codes, syllables }) => (syllables.length > 0 ? syllables : codes.map(getCommonestReading)));
 }

@@ -35,7 +35,7 @@ export interface EncodedCharacter extends Omit<Character, 'glyph'> {
 }
 
 /**
- * For each character: its commonest reading, then the words that start with it, longest first, separated by `|`.
- * A word is followed by its syllables, separated by spaces, unless each is its character's commonest reading.
+ * One row for each character, of entries separated by `|`: the character itself, then the words that start with
+ * it. An entry is `<text> <cost> <syllable> …`; a word whose syllables are all the commonest omits them.
  */
-export type ReadingTable = Readonly<Record<string, string | undefined>>;
+export type ReadingTable = readonly string[];

@@ -1,13 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { createSearchIndex, type SearchIndex, type SearchTables } from '../search';
-import { annotateText } from './annotateText';
-import {
-  ASSET_NAMES,
-  getShardAssetName,
-  getVolumeAssetName,
-  type Catalog,
-  type ReadingTable,
-} from './assetFormat';
+import { createSearchIndex, type SearchIndex } from '../search';
+import { createTextAnnotator } from './annotateText';
+import { ASSET_NAMES, getShardAssetName, getVolumeAssetName, type Catalog } from './assetFormat';
 import type { Character } from './character';
 import type { LevelId, Volume, VolumeId } from './curriculum';
 import { decodeCharacter, decodeEnvelope, splitShard } from './decodeAsset';
@@ -58,6 +52,13 @@ export function createCharacterLibrary(readAsset: (assetName: string) => Promise
     return loadAsset(tables, assetName, decodeEnvelope<Content>);
   }
 
+  function loadIndexedTable<Content, Index>(
+    assetName: string,
+    createIndex: (content: Content) => Index,
+  ): Promise<Index> {
+    return loadAsset(tables, assetName, (_, text) => createIndex(decodeEnvelope<Content>(assetName, text)));
+  }
+
   async function loadUncachedCharacter(code: string): Promise<Character | null> {
     const catalog = await loadTable<Catalog>(ASSET_NAMES.catalog);
     const shardIndex = catalog.findIndex((shardCodes) => shardCodes.includes(code));
@@ -81,12 +82,9 @@ export function createCharacterLibrary(readAsset: (assetName: string) => Promise
     loadCharacter: async (code) => characters.get(code) ?? loadUncachedCharacter(code),
     getCachedCharacter: (code) => characters.get(code),
     loadCharacterCodes: async () => Array.from((await loadTable<Catalog>(ASSET_NAMES.catalog)).join('')),
-    loadSearchIndex: async () =>
-      loadAsset(tables, ASSET_NAMES.search, (assetName, text) =>
-        createSearchIndex(decodeEnvelope<SearchTables>(assetName, text)),
-      ),
+    loadSearchIndex: async () => loadIndexedTable(ASSET_NAMES.search, createSearchIndex),
     loadVolume: async (id) => loadTable<Volume>(getVolumeAssetName(id)),
     loadLevelList: async (id) => (await loadTable<Record<LevelId, string[]>>(ASSET_NAMES.levels))[id],
-    annotateText: async (text) => annotateText(await loadTable<ReadingTable>(ASSET_NAMES.readings), text),
+    annotateText: async (text) => (await loadIndexedTable(ASSET_NAMES.readings, createTextAnnotator))(text),
   };
 }

@@ -1,17 +1,18 @@
-import type { Postings } from './postings';
+import type { Postings } from './searchTables';
 import { completeTerms, findTerms, type TermTable } from './termTable';
 
 const MAX_COMPLETION_COUNT = 8;
+const COMMON_ENTRY_COUNT = 3500;
 /** Dropped from a phrase, so that "to eat" equals "eat". Alone, each is an ordinary word. */
 const STOP_WORDS = new Set(['a', 'an', 'the', 'to', 'of', 'be', 's', 'sb', 'sth']);
-/** Inflections to undo, in the order tried: dogs, boxes, flies, walked, smiled, running. */
-const INFLECTIONS: readonly (readonly [RegExp, string])[] = [
-  [/s$/, ''],
-  [/es$/, ''],
-  [/ie[sd]$/, 'y'],
-  [/(ed|ing)$/, 'e'],
-  [/(ed|ing)$/, ''],
-  [/(.)\1(ed|ing)$/, '$1'],
+/** Inflections to undo, in the order tried: dogs, boxes, flies, smiled, walked, running. */
+const INFLECTIONS: readonly (readonly [pattern: RegExp, stem: string])[] = [
+  [/^(.{2,}[^s])s$/, '$1'],
+  [/^(.{2,}(?:[osx]|[cs]h))es$/, '$1'],
+  [/^(.{2,})ie[sd]$/, '$1y'],
+  [/^(.{3,})(?:ed|ing)$/, '$1e'],
+  [/^(.{3,})(?:ed|ing)$/, '$1'],
+  [/^(.{2,}(.))\2(?:ed|ing)$/, '$1'],
 ];
 
 /** The words by which English `text` is indexed or searched. */
@@ -22,24 +23,29 @@ export function extractEnglishKeys(text: string): string[] {
   return contentWords.length > 0 ? contentWords : words;
 }
 
+/** `word` itself comes first if a common character has it (news), and otherwise its stem does (dogs). */
 function findWord(table: TermTable, word: string): Postings {
-  const forms = new Set([word]);
-  for (const [suffix, replacement] of INFLECTIONS) {
-    if (suffix.test(word)) forms.add(word.replace(suffix, replacement));
-  }
-  const [ownPostings = [], ...stemPostings] = [...forms].map((form) => findTerms(table, form).flat());
-  return [...(stemPostings.find((postings) => postings.length > 0) ?? []), ...ownPostings];
+  const findPostings = (key: string): Postings => findTerms(table, key)[0] ?? [];
+  const stemPostings = INFLECTIONS.filter(([pattern]) => pattern.test(word))
+    .map(([pattern, stem]) => findPostings(word.replace(pattern, stem)))
+    .find((postings) => postings.length > 0);
+  const ownPostings = findPostings(word);
+  if (!stemPostings) return ownPostings;
+  return ownPostings[0] < COMMON_ENTRY_COUNT
+    ? ownPostings.concat(stemPostings)
+    : stemPostings.concat(ownPostings);
 }
 
-/** The entries whose meaning has every one of `words`. */
+/** The entries of the Chinese word that means the phrase `words`, then those whose meaning has every one. */
 export function searchEnglish(table: TermTable, words: readonly string[]): Postings {
+  if (words.length === 0) return [];
   let matches = findWord(table, words[0]);
   for (const word of new Set(words.slice(1))) {
     if (matches.length === 0) break;
     const postings = new Set(findWord(table, word));
     matches = matches.filter((entryIndex) => postings.has(entryIndex));
   }
-  return matches;
+  return words.length > 1 ? findWord(table, words.join('')).concat(matches) : matches;
 }
 
 export function completeEnglish(table: TermTable, prefix: string): Postings {

@@ -1,17 +1,8 @@
-import { parsePinyinQuery } from '../pinyin';
 import { extractHanCharacters } from '../text';
-import { mergePostings, type Postings } from './postings';
 import { isQueryTooLong, QueryTooLongError } from './queryLimit';
-import { completeEnglish, extractEnglishKeys, searchEnglish } from './searchEnglish';
-import {
-  completeSyllable,
-  completeWord,
-  searchPhrase,
-  searchPinyin,
-  type PinyinTables,
-} from './searchPinyin';
-import type { Radical, SearchTables } from './searchTables';
-import type { TermTable } from './termTable';
+import { searchLatinText } from './searchLatinText';
+import { createPinyinTables } from './pinyinTables';
+import type { Postings, PostingsByCount, Radical, SearchTables } from './searchTables';
 
 export interface SearchResult {
   code: string;
@@ -37,23 +28,6 @@ export interface SearchIndex {
   searchRadical(radical: string, residualCount: number | null): SearchResult[];
 }
 
-function searchLatinText(pinyinTables: PinyinTables, englishWords: TermTable, text: string): Postings {
-  const query = parsePinyinQuery(text);
-  if (query.letters === '') return [];
-  const englishKeys = extractEnglishKeys(text);
-  const pinyinMatches = searchPinyin(pinyinTables, query);
-  // A tone says that the query is pinyin: `mǎn` is not the English `man`.
-  const isPinyin = query.tones.length > 0 && pinyinMatches.length > 0;
-  const englishMatches = isPinyin || englishKeys.length === 0 ? [] : searchEnglish(englishWords, englishKeys);
-  const matches = pinyinMatches.concat(englishMatches, completeSyllable(pinyinTables, query));
-  if (matches.length > 0) return matches;
-
-  const completions = completeWord(pinyinTables, query).concat(
-    englishKeys.length === 1 ? completeEnglish(englishWords, englishKeys[0]) : [],
-  );
-  return completions.length > 0 ? completions : searchPhrase(pinyinTables, query);
-}
-
 function createEntries(tables: SearchTables): SearchResult[] {
   const { readings, entryReadingIndices, entryStrokeCounts } = tables;
   return Array.from(tables.entryCodes).map((code, entryIndex) => ({
@@ -70,25 +44,27 @@ function mapFirstEntries(entries: readonly SearchResult[]): Map<string, SearchRe
   return firstEntries;
 }
 
-function removeRepeatedCharacters(results: SearchResult[]): SearchResult[] {
+function removeRepeatedCharacters(results: readonly SearchResult[]): SearchResult[] {
   const codes = new Set<string>();
-  return results.filter(({ code }) => codes.size < codes.add(code).size);
+  return results.filter(({ code }) => !codes.has(code) && codes.add(code));
 }
 
 export function createSearchIndex(tables: SearchTables): SearchIndex {
   const entries = createEntries(tables);
   const firstEntries = mapFirstEntries(entries);
-  const syllables = tables.readings.map((reading) => ({ spelling: reading[1], tone: reading[2] }));
-  const pinyinTables: PinyinTables = {
-    bySpelling: new Map(tables.bySpelling),
-    words: new Map(tables.pinyinWords),
-    getSyllable: (entryIndex) => syllables[tables.entryReadingIndices[entryIndex]],
-  };
+  const pinyinTables = createPinyinTables(tables);
   const englishWords = new Map(tables.englishWords);
-  const byStrokeCount = new Map(tables.byStrokeCount);
-  const byRadical = new Map(tables.byRadical);
   const getResults = (postings: Postings): SearchResult[] =>
     postings.map((entryIndex) => entries[entryIndex]);
+  const mapCounts = (groups: PostingsByCount): Map<number, SearchResult[]> =>
+    new Map(groups.map(([count, postings]) => [count, getResults(postings)]));
+  const byStrokeCount = mapCounts(tables.byStrokeCount);
+  const byRadical = new Map(
+    tables.byRadical.map(([radical, all, groups]) => [
+      radical,
+      { all: getResults(all), byCount: mapCounts(groups) },
+    ]),
+  );
 
   return {
     searchText(query) {
@@ -100,15 +76,13 @@ export function createSearchIndex(tables: SearchTables): SearchIndex {
           : getResults(searchLatinText(pinyinTables, englishWords, query)),
       );
     },
-    searchStrokeCount: (count) => getResults(byStrokeCount.get(count) ?? []),
+    searchStrokeCount: (count) => byStrokeCount.get(count)?.slice() ?? [],
     listStrokeCounts: () => [...byStrokeCount.keys()],
     listRadicals: () => tables.radicals,
-    listResidualCounts: (radical) => (byRadical.get(radical) ?? []).map(([residualCount]) => residualCount),
+    listResidualCounts: (radical) => [...(byRadical.get(radical)?.byCount.keys() ?? [])],
     searchRadical(radical, residualCount) {
-      const groups = (byRadical.get(radical) ?? []).filter(
-        ([count]) => residualCount === null || count === residualCount,
-      );
-      return getResults(mergePostings(groups.map(([, postings]) => postings)));
+      const groups = byRadical.get(radical);
+      return (residualCount === null ? groups?.all : groups?.byCount.get(residualCount))?.slice() ?? [];
     },
   };
 }

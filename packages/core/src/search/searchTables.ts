@@ -1,4 +1,5 @@
-import type { Postings } from './postings';
+/** Indices of entries, in the order in which results are listed. */
+export type Postings = readonly number[];
 
 export interface Radical {
   /** The main form, such as 水. */
@@ -7,6 +8,9 @@ export interface Radical {
   forms: readonly string[];
   strokeCount: number;
 }
+
+/** In ascending order of count. */
+export type PostingsByCount = readonly (readonly [count: number, Postings])[];
 
 /**
  * The content of the search asset. An entry is one reading of one character, and entries are numbered
@@ -20,9 +24,9 @@ export interface SearchTables {
   entryReadingIndices: readonly number[];
   entryStrokeCounts: readonly number[];
   bySpelling: readonly (readonly [spelling: string, Postings])[];
-  byStrokeCount: readonly (readonly [strokeCount: number, Postings])[];
+  byStrokeCount: PostingsByCount;
   radicals: readonly Radical[];
-  byRadical: readonly (readonly [radical: string, readonly (readonly [residualCount: number, Postings])[]])[];
+  byRadical: readonly (readonly [radical: string, all: Postings, byResidualCount: PostingsByCount])[];
   /**
    * The large tables stay text until a query needs a line of them. Each is grouped by `getGroupKey`, and a
    * group has one line `\n<key> <entry index> <entry index> …` for each term, commonest first.

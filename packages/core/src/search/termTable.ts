@@ -1,5 +1,4 @@
-import type { Postings } from './postings';
-import { getGroupKey } from './searchTables';
+import { getGroupKey, type Postings } from './searchTables';
 
 /** Group key to lines; see `SearchTables.pinyinWords`. */
 export type TermTable = ReadonlyMap<string, string>;

@@ -45,10 +45,7 @@ export function loadCharacterAnalyses(): Map<string, CharacterAnalysis> {
 }
 
 export function loadRadicals(): Radical[] {
-  return Object.keys(radicalPlugin.dict.radical)
-    .filter((radical) => radical !== '*' && !MAIN_FORMS[radical])
-    .concat([...'一火口木日月山土女人水手心言'])
-    .filter((radical, index, radicals) => radicals.indexOf(radical) === index)
+  return [...new Set([...loadCharacterAnalyses().values()].map(({ radical }) => radical))]
     .map((radical) => ({
       radical,
       forms: Object.keys(MAIN_FORMS).filter((form) => MAIN_FORMS[form] === radical),

@@ -5,6 +5,8 @@ import { ASSET_DIRECTORY } from '../paths';
 
 /** Not `.json`, which Metro would put in the JS bundle. */
 export const ASSET_EXTENSION = '.inkdata';
+/** Records the inputs of the last build; without it, the next `build:data` builds again. */
+export const BUILD_STAMP_FILE = 'build.stamp';
 
 export function readBuiltAsset(assetName: string): Promise<string> {
   return readFile(path.join(ASSET_DIRECTORY, assetName + ASSET_EXTENSION), 'utf8');

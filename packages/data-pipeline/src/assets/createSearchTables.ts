@@ -1,8 +1,9 @@
 import type { Character, SearchTables } from '@inkgrid/core';
 import type { AssetSources } from './assetSources';
+import { createEnglishTerms } from './englishTerms';
 import { groupValues } from './groupValues';
-import { listSearchEntries, type SearchEntry } from './searchEntries';
-import { createEnglishTerms, createPinyinWordTerms } from './searchTerms';
+import { createPinyinTerms } from './pinyinTerms';
+import { listSearchEntries, listSearchWords, type SearchEntry } from './searchEntries';
 
 type CharacterEntry = readonly [character: Character, entryIndex: number];
 
@@ -20,7 +21,11 @@ function groupByRadical(characterEntries: readonly CharacterEntry[]): SearchTabl
         .map(({ radical, radicalStrokes }) => [radical, [radicalStrokes, entryIndex]] as const),
     ),
   );
-  return [...groups].map(([radical, pairs]) => [radical, groupByCount(pairs)]);
+  return [...groups].map(([radical, pairs]) => [
+    radical,
+    pairs.map(([, entryIndex]) => entryIndex),
+    groupByCount(pairs),
+  ]);
 }
 
 /** The entry of each character's commonest reading. */
@@ -31,6 +36,7 @@ function listCharacterEntries(entries: readonly SearchEntry[]): CharacterEntry[]
 
 export function createSearchTables({ characters, words, radicals }: AssetSources): SearchTables {
   const entries = listSearchEntries(characters, words);
+  const searchWords = listSearchWords(entries, words);
   const characterEntries = listCharacterEntries(entries);
   const syllables = new Map(entries.map((entry) => [entry.reading, entry]));
   const readingIndices = new Map([...syllables.keys()].map((reading, index) => [reading, index]));
@@ -46,7 +52,7 @@ export function createSearchTables({ characters, words, radicals }: AssetSources
     byStrokeCount: groupByCount(characterEntries.map(([{ totalStrokes }, index]) => [totalStrokes, index])),
     radicals,
     byRadical: groupByRadical(characterEntries),
-    pinyinWords: createPinyinWordTerms(entries, words),
-    englishWords: createEnglishTerms(entries),
+    pinyinWords: createPinyinTerms(entries, searchWords),
+    englishWords: createEnglishTerms(entries, searchWords),
   };
 }

@@ -13,8 +13,13 @@ import { groupValues } from './groupValues';
 
 const CHARACTERS_PER_SHARD = 64;
 
+/** One Han character would make the engine hold a whole asset as UTF-16: twice the size, and slower to decode. */
+function escapeNonAscii(json: string): string {
+  return json.replace(/[\u0080-\uFFFF]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+}
+
 function encodeEnvelope<Content>(name: string, content: Content): [string, string] {
-  return [name, JSON.stringify({ name, content } satisfies AssetEnvelope<Content>)];
+  return [name, escapeNonAscii(JSON.stringify({ name, content } satisfies AssetEnvelope<Content>))];
 }
 
 /** Maps each asset's name to its text. */
@@ -27,7 +32,9 @@ export function encodeAssets(sources: AssetSources): Map<string, string> {
   const catalog: Catalog = shards.map((characters) => characters.map(({ code }) => code).join(''));
 
   return new Map([
-    ...shards.map((characters, index) => [getShardAssetName(index), encodeShard(characters)] as const),
+    ...shards.map(
+      (characters, index) => [getShardAssetName(index), escapeNonAscii(encodeShard(characters))] as const,
+    ),
     encodeEnvelope(ASSET_NAMES.catalog, catalog),
     encodeEnvelope(ASSET_NAMES.search, createSearchTables(sources)),
     encodeEnvelope(ASSET_NAMES.readings, createReadingTable(sources)),

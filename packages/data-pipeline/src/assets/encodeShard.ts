@@ -35,12 +35,7 @@ function encodeCharacter({ glyph, ...fields }: Character): EncodedCharacter {
   return { ...fields, glyph: glyph && { origin: glyph.origin, strokes: glyph.strokes.map(encodeStroke) } };
 }
 
-/** One Han character would make the engine hold the whole shard as UTF-16, at twice the size. */
-function escapeNonAscii(json: string): string {
-  return json.replace(/[\u0080-\uFFFF]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
-}
-
 export function encodeShard(characters: readonly Character[]): string {
   const records = characters.map((character) => JSON.stringify(encodeCharacter(character)));
-  return escapeNonAscii(`[${records.join('\n,')}\n]`);
+  return `[${records.join('\n,')}\n]`;
 }

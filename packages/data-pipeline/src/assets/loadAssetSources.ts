@@ -1,10 +1,12 @@
 import type { Character, Glyph } from '@inkgrid/core';
 import { loadCharacterAnalyses, loadRadicals } from '../analysis';
 import { loadLevelLists, loadVolumes } from '../curriculum';
-import { loadDictionary, loadWordList } from '../dictionary';
+import { loadDictionary } from '../dictionary';
+import { getWordFrequency } from '../dictionary/frequencies';
 import { loadSourceGlyphs } from '../sourceGlyphs';
 import type { AssetSources } from './assetSources';
 import { groupValues } from './groupValues';
+import { loadCountedWords } from './loadCountedWords';
 
 function loadGlyphs(): Map<string, Glyph> {
   return new Map([...loadSourceGlyphs()].map(([code, strokes]) => [code, { origin: 'font', strokes }]));
@@ -35,9 +37,11 @@ function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
 
 export function loadAssetSources(): AssetSources {
   const levelLists = loadLevelLists();
+  const characters = loadCharacters(levelLists);
   return {
-    characters: loadCharacters(levelLists),
-    words: loadWordList(),
+    characters,
+    words: loadCountedWords(characters),
+    getSingleFrequency: getWordFrequency,
     radicals: loadRadicals(),
     volumes: loadVolumes(),
     levelLists,

@@ -1,4 +1,6 @@
-import { parseReading, type Character, type Word } from '@inkgrid/core';
+import { parseReading, type Character } from '@inkgrid/core';
+import type { CountedWord } from './assetSources';
+import { groupValues } from './groupValues';
 
 /** One reading of one character. */
 export interface SearchEntry {
@@ -8,38 +10,68 @@ export interface SearchEntry {
   tone: number;
 }
 
-/** Zipf's law: an item's frequency is about inversely proportional to its rank plus an offset. */
-const WORD_RANK_OFFSET = 100;
-const CHARACTER_RANK_OFFSET = 10;
-/** The share of a character's use given to a reading that no word has. */
-const MIN_READING_SHARE = 0.002;
+export interface SearchWord extends CountedWord {
+  /** The entry of each character, with the reading that it has in the word. */
+  entryIndices: readonly number[];
+}
 
-/** Estimates the use of each character, keyed by its code, and of each reading, keyed by code and reading. */
-function sumWordFrequencies(words: readonly Word[]): Map<string, number> {
-  const frequencies = new Map<string, number>();
-  words.forEach((word, rank) => {
-    const keys = Array.from(word.text).flatMap((code, index) => [code, code + word.pinyin[index]]);
-    for (const key of keys) frequencies.set(key, (frequencies.get(key) ?? 0) + 1 / (rank + WORD_RANK_OFFSET));
-  });
-  return frequencies;
+/** Ranks each reading that some word has, keyed by code and reading, by the total frequency of those words. */
+function rankReadings(words: readonly CountedWord[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { text, pinyin, frequency } of words) {
+    for (const key of Array.from(text, (code, index) => code + pinyin[index])) {
+      totals.set(key, (totals.get(key) ?? 0) + frequency);
+    }
+  }
+  return new Map(
+    [...totals].sort(([, first], [, second]) => second - first).map(([key], rank) => [key, rank]),
+  );
 }
 
 /**
- * Lists every reading of every character, commonest first. A further reading is ranked by its share of the
- * character's words, so that 说 is not the first result for `shui`.
+ * Lists every reading of every character, commonest first. A further reading is ranked by the words that have
+ * it, so that 说 is not the first result for `shui`.
  */
-export function listSearchEntries(characters: readonly Character[], words: readonly Word[]): SearchEntry[] {
-  const frequencies = sumWordFrequencies(words);
-  const getShare = (code: string, reading: string): number =>
-    Math.max((frequencies.get(code + reading) ?? 0) / (frequencies.get(code) ?? 1), MIN_READING_SHARE);
-
+export function listSearchEntries(
+  characters: readonly Character[],
+  words: readonly CountedWord[],
+): SearchEntry[] {
+  const readingRanks = rankReadings(words);
   return characters
     .flatMap((character, rank) =>
-      (character.pinyin.length > 0 ? character.pinyin : ['']).map((reading, readingIndex) => ({
-        entry: { character, reading, ...parseReading(reading) },
-        rank: (rank + CHARACTER_RANK_OFFSET) / (readingIndex === 0 ? 1 : getShare(character.code, reading)),
-      })),
+      (character.pinyin.length > 0 ? character.pinyin : ['']).map((reading, readingIndex) => {
+        const readingRank = readingRanks.get(character.code + reading) ?? readingRanks.size + rank;
+        return {
+          entry: { character, reading, ...parseReading(reading) },
+          rank: readingIndex === 0 ? rank : Math.max(rank, readingRank),
+        };
+      }),
     )
     .sort((first, second) => first.rank - second.rank)
     .map(({ entry }) => entry);
+}
+
+/** A word with a character outside `entries` is left out. */
+export function listSearchWords(
+  entries: readonly SearchEntry[],
+  words: readonly CountedWord[],
+): SearchWord[] {
+  const indicesByCode = groupValues(entries.map(({ character }, entryIndex) => [character.code, entryIndex]));
+
+  /** A word may have a neutral tone, or the r of 儿, that is not among the character's readings. */
+  function findEntryIndex(code: string, reading: string): number {
+    const indices = indicesByCode.get(code)!;
+    return (
+      indices.find((index) => entries[index].reading === reading) ??
+      indices.find((index) => entries[index].spelling === parseReading(reading).spelling) ??
+      indices[0]
+    );
+  }
+
+  return words
+    .filter(({ text }) => Array.from(text).every((code) => indicesByCode.has(code)))
+    .map((word) => ({
+      ...word,
+      entryIndices: Array.from(word.text, (code, index) => findEntryIndex(code, word.pinyin[index])),
+    }));
 }
