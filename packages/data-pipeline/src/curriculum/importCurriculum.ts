@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Lesson, LevelId, ListItem, VolumeId, Word } from '@inkgrid/core';
 
 import { getCharacterFrequency } from '../dictionary/frequencies';
-import { writeHskWords, writeLevelLists, type HskBand } from './levelTables';
+import { writeHskWords, writeLevelLists } from './levelTables';
 import { getVolumeKey, listVolumeIds, readVolumes, writeTextbookTable } from './textbookTables';
 
 interface ReferenceItem {
@@ -21,7 +21,7 @@ interface ReferenceLesson extends Omit<Lesson, 'writing' | 'recognition' | 'word
 type Syllabus = Record<string, { characters: string; words: string[] }>;
 
 const HSK_LEVELS = [1, 2, 3, 4, 5, 6] as const;
-const HSK_BAND_LEVELS: Record<HskBand, string[]> = { '1-4': ['1', '2', '3', '4'], '5-9': ['5', '6', '7-9'] };
+const HSK_WORD_LEVELS = ['1', '2', '3', '4', '5', '6', '7-9'];
 
 function readReference<Content>(referenceDirectory: string, fileName: string): Content {
   return JSON.parse(readFileSync(path.join(referenceDirectory, fileName), 'utf8')) as Content;
@@ -45,6 +45,8 @@ function importTextbook(referenceDirectory: string, id: VolumeId): void {
     edition,
     lessons.map((lesson) => ({
       ...lesson,
+      // The source repeats the title as the label of an unnumbered lesson.
+      label: lesson.label === lesson.title ? null : lesson.label,
       writing: lesson.writing.map(convertItem),
       recognition: lesson.recognition.map(convertItem),
       words: lesson.words.map(convertWord),
@@ -72,20 +74,14 @@ function extractWords(syllabusEntry: string): string[] {
 }
 
 function importHskWords(syllabuses: Syllabus[]): void {
-  const listWords = (band: HskBand): Set<string> =>
-    new Set(
-      HSK_BAND_LEVELS[band]
-        .flatMap((level) => syllabuses.flatMap((syllabus) => syllabus[level]?.words ?? []))
-        .flatMap(extractWords),
-    );
-  const basicWords = listWords('1-4');
-  const advancedWords = [...listWords('5-9')].filter((word) => !basicWords.has(word));
-  writeHskWords(
-    new Map([
-      ['1-4', [...basicWords].sort()],
-      ['5-9', advancedWords.sort()],
-    ]),
+  const entries = HSK_WORD_LEVELS.flatMap((level) =>
+    syllabuses
+      .flatMap((syllabus) => syllabus[level]?.words ?? [])
+      .flatMap(extractWords)
+      .map((word) => [word, parseInt(level, 10)] as const),
   );
+  // A Map keeps the last entry of a key, which must be the lowest level.
+  writeHskWords(new Map(entries.toReversed()));
 }
 
 /** Regenerates the textbook, level and HSK word tables from the transcriptions in `referenceDirectory`. */

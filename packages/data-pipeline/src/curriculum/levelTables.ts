@@ -1,5 +1,6 @@
 import type { LevelId } from '@inkgrid/core';
 
+import { indexItems } from '../dictionary/collections';
 import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
 import { splitCell } from './wordCells';
 
@@ -19,14 +20,6 @@ function splitIntoRows(lists: Map<string, string[]>, rowLength: number, separato
   );
 }
 
-function joinRows(fileName: string, parseCell: (cell: string) => string[]): Map<string, string[]> {
-  const lists = new Map<string, string[]>();
-  for (const [key, cell] of readTableRows(fileName)) {
-    lists.set(key, [...(lists.get(key) ?? []), ...parseCell(cell)]);
-  }
-  return lists;
-}
-
 export function writeLevelLists(lists: Map<LevelId, string[]>): void {
   const comment =
     'Level id, characters. pre and primary: the 300 basic and 2,500 common characters of ' +
@@ -36,16 +29,27 @@ export function writeLevelLists(lists: Map<LevelId, string[]>): void {
 
 /** The characters that each level adds, in the order in which the app shows them. */
 export function loadLevelLists(): Map<LevelId, string[]> {
-  return joinRows(CHARACTER_TABLE, (cell) => Array.from(cell)) as Map<LevelId, string[]>;
+  const rowsByLevel = indexItems(readTableRows(CHARACTER_TABLE), ([levelId]) => [levelId]);
+  return new Map(
+    [...rowsByLevel].map(([levelId, rows]) => [
+      levelId as LevelId,
+      rows.flatMap(([, cell]) => Array.from(cell)),
+    ]),
+  );
 }
 
-export type HskBand = '1-4' | '5-9';
-
-export function writeHskWords(bands: Map<HskBand, string[]>): void {
-  const comment = `Band of levels, words of two or more characters that either syllabus teaches in it. ${HSK_CREDIT}`;
-  writeTableRows(WORD_TABLE, comment, splitIntoRows(bands, WORDS_PER_ROW, ' '));
+/** `wordLevels` gives each word the lowest level that teaches it; 7 stands for 7 to 9. */
+export function writeHskWords(wordLevels: Map<string, number>): void {
+  const comment = `Lowest level in either syllabus (7 is 7 to 9), words of two or more characters. ${HSK_CREDIT}`;
+  const lists = indexItems([...wordLevels.keys()].sort(), (word) => [String(wordLevels.get(word))]);
+  const sortedLists = new Map([...lists].sort(([a], [b]) => Number(a) - Number(b)));
+  writeTableRows(WORD_TABLE, comment, splitIntoRows(sortedLists, WORDS_PER_ROW, ' '));
 }
 
-export function readHskWords(band: HskBand): string[] {
-  return joinRows(WORD_TABLE, splitCell).get(band) ?? [];
+export function readHskWords(): Map<string, number> {
+  return new Map(
+    readTableRows(WORD_TABLE).flatMap(([level, cell]) =>
+      splitCell(cell).map((word) => [word, Number(level)] as const),
+    ),
+  );
 }

@@ -1,5 +1,7 @@
 import type { Word } from '@inkgrid/core';
 
+import { readTableRows } from '../sourceGlyphs/tableFile';
+
 const WORD_ENTRY = /^(\p{Script=Han}+)(\P{Script=Han}+)$/u;
 const SYLLABLE_SEPARATOR = '-';
 
@@ -20,4 +22,9 @@ export function parseWord(entry: string): Word {
     throw new Error(`Table entry "${entry}" must be Han characters followed by one syllable for each.`);
   }
   return { text, pinyin };
+}
+
+/** Reads a table whose rows are space-separated word entries. */
+export function readWordTable(fileName: string): Word[] {
+  return readTableRows(fileName).flatMap(([cell]) => splitCell(cell).map(parseWord));
 }

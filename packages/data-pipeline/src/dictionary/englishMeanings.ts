@@ -1,6 +1,6 @@
 import { findCharacterEntries, type CedictEntry } from './cedict';
 import { findTraditionalWords } from './lexicon';
-import { ANY_READING, findEnglishOverrides } from './meaningTables';
+import { findEnglishOverride } from './meaningTables';
 import { extractSenses, findVariantTarget, type Sense } from './senses';
 import { findStandardForm } from './standardForms';
 
@@ -54,12 +54,7 @@ function selectEntries(code: string, reading: string, isOnlyReading: boolean): C
 }
 
 function findOwnMeaning(code: string, reading: string, isOnlyReading: boolean): string | undefined {
-  const overrides = findEnglishOverrides(code);
-  return (
-    overrides?.get(reading) ??
-    overrides?.get(ANY_READING) ??
-    summarizeEntries(selectEntries(code, reading, isOnlyReading))
-  );
+  return findEnglishOverride(code, reading) ?? summarizeEntries(selectEntries(code, reading, isOnlyReading));
 }
 
 /** A short English meaning of `code` when read as `reading`. */
@@ -77,7 +72,7 @@ export function findEnglishMeaning(
   if (target === undefined) {
     return ownMeaning;
   }
-  const meaning = ownMeaning ?? findOwnMeaning(target, reading, true);
+  const meaning = findEnglishOverride(target, reading) ?? ownMeaning ?? findOwnMeaning(target, reading, true);
   const reference = `${RELATION_LABELS[standardForm?.relation ?? 'variant']} ${target}`;
   return meaning ? `${meaning} (${reference})` : reference;
 }

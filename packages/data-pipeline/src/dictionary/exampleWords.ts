@@ -1,11 +1,11 @@
 import type { Word } from '@inkgrid/core';
 
-import { findTraditionalWords, findWordsWithCharacter, getLexicon, TIERS, type LexiconWord } from './lexicon';
+import { findWordsWithCharacter, getLexicon, isModernWord, type LexiconWord } from './lexicon';
 import { findWordWithReading } from './readings';
 
 const MAX_EXAMPLE_COUNT = 6;
 const WORD_LIST_LENGTH = 30_000;
-/** A character that is in no modern word shows this many rare ones. */
+/** A character that is in no modern word shows this many rare ones, if the corpus has them. */
 const MAX_RARE_EXAMPLE_COUNT = 2;
 
 export function convertToWord({ text, pinyin }: Word): Word {
@@ -13,10 +13,11 @@ export function convertToWord({ text, pinyin }: Word): Word {
 }
 
 function listCandidates(code: string): LexiconWord[] {
-  const simplifiedWords = findWordsWithCharacter(code);
-  const words = simplifiedWords.length > 0 ? simplifiedWords : findTraditionalWords(code);
-  const modernWords = words.filter((word) => word.tier <= TIERS.modern);
-  return modernWords.length > 0 ? modernWords : words.slice(0, MAX_RARE_EXAMPLE_COUNT);
+  const words = findWordsWithCharacter(code);
+  const modernWords = words.filter(isModernWord);
+  return modernWords.length > 0
+    ? modernWords
+    : words.filter((word) => word.frequency > 0).slice(0, MAX_RARE_EXAMPLE_COUNT);
 }
 
 /** The best words with `code`, among them one for each of its `readings` that has a word. */

@@ -2,58 +2,37 @@ import type { Word } from '@inkgrid/core';
 import modernWords from '@pinyin-pro/data/modern.json';
 import { pinyin as spellText } from 'pinyin-pro';
 
-import { readHskWords } from '../curriculum/levelTables';
-import { readVolumes } from '../curriculum/textbookTables';
-import { parseWord } from '../curriculum/wordCells';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readWordTable } from '../curriculum/wordCells';
 import { getWordEntries, type CedictEntry } from './cedict';
 import { isSafeWord } from './childSafety';
 import { computeOnce, indexItems } from './collections';
 import { getWordFrequency } from './frequencies';
 import { isDatedSense } from './senses';
+import { getTaughtWords } from './taughtWords';
 
 /** Lower tiers rank first: textbooks and HSK 1–4, HSK 5–9, other words in current use, and the rest. */
 export const TIERS = { basic: 0, advanced: 1, modern: 2, rare: 3 } as const;
-
-interface TextbookWord extends Word {
-  /** The first grade that teaches the word. */
-  grade: number;
-}
 
 export interface LexiconWord extends Word {
   traditional: string;
   tier: number;
   frequency: number;
+  /** The lower of the HSK level and the grade that teach the word. */
+  level: number;
   /** Null unless a textbook teaches the word. */
   grade: number | null;
 }
 
+const MAX_BASIC_LEVEL = 4;
+const UNTAUGHT_LEVEL = 10;
 const MAX_WORD_LENGTH = 4;
 /** pinyin-pro's list of modern words omits transparent compounds such as 猪肉; their frequency admits them. */
 const MIN_COMPOUND_FREQUENCY = 100;
 const MODERN_WORDS: Partial<Record<string, (string | number)[]>> = modernWords;
 
-const getTextbookWords = computeOnce(() => {
-  const words = readVolumes()
-    .toSorted((a, b) => b.grade - a.grade)
-    .flatMap(({ grade, lessons }) =>
-      lessons.flatMap((lesson) => lesson.words.map((word) => ({ ...word, grade }))),
-    );
-  return new Map<string, TextbookWord>(words.map((word) => [word.text, word]));
-});
-
-const getSyllabusTiers = computeOnce(
-  () =>
-    new Map<string, number>([
-      ...readHskWords('5-9').map((text) => [text, TIERS.advanced] as const),
-      ...[...readHskWords('1-4'), ...getTextbookWords().keys()].map((text) => [text, TIERS.basic] as const),
-    ]),
+const getPinyinOverrides = computeOnce(
+  () => new Map(readWordTable('dictionary/wordReadings.tsv').map((word) => [word.text, word.pinyin])),
 );
-
-const getPinyinOverrides = computeOnce(() => {
-  const words = readTableRows('dictionary/wordReadings.tsv').map(([entry]) => parseWord(entry));
-  return new Map(words.map((word) => [word.text, word.pinyin]));
-});
 
 function isCurrentEntry({ senses: [mainSense] }: CedictEntry): boolean {
   return !isDatedSense(mainSense) && !/^(\w+ )?variant of /.test(mainSense);
@@ -83,13 +62,16 @@ function findDictionaryTier(text: string, homographs: readonly CedictEntry[]): n
 }
 
 function findTier(text: string, homographs: readonly CedictEntry[]): number | null {
-  const syllabusTier = getSyllabusTiers().get(text);
-  if (syllabusTier === undefined) {
+  const taughtWord = getTaughtWords().get(text);
+  if (!taughtWord) {
     return findDictionaryTier(text, homographs);
   }
-  // A taught word is judged by its main sense alone: the slang senses of 小姐 and 同志 do not remove them.
-  const checkedSenses = getTextbookWords().has(text) ? [] : (homographs[0]?.senses.slice(0, 1) ?? []);
-  return isSafeWord(text, checkedSenses) ? syllabusTier : null;
+  // An HSK word is judged by its main sense alone: the slang senses of 小姐 and 同志 do not remove them.
+  const isTextbookWord = taughtWord.grade !== undefined;
+  if (!isSafeWord(text, isTextbookWord ? [] : (homographs.at(0)?.senses.slice(0, 1) ?? []))) {
+    return null;
+  }
+  return isTextbookWord || taughtWord.level <= MAX_BASIC_LEVEL ? TIERS.basic : TIERS.advanced;
 }
 
 function buildWord(text: string): LexiconWord | null {
@@ -99,26 +81,27 @@ function buildWord(text: string): LexiconWord | null {
     return null;
   }
   const entry = homographs.at(0);
-  const textbookWord = getTextbookWords().get(text);
+  const taughtWord = getTaughtWords().get(text);
   return {
     text,
     pinyin:
       getPinyinOverrides().get(text) ??
-      textbookWord?.pinyin ??
+      taughtWord?.pinyin ??
       entry?.pinyin ??
       spellText(text, { type: 'array', toneSandhi: false }),
     traditional: entry?.traditional ?? text,
     tier,
     frequency: getWordFrequency(text),
-    grade: textbookWord?.grade ?? null,
+    level: taughtWord?.level ?? UNTAUGHT_LEVEL,
+    grade: taughtWord?.grade ?? null,
   };
 }
 
-/** Every word that children may see, by tier and then by frequency. */
+/** Every word that children may see, by tier, then level, then frequency. */
 export const getLexicon = computeOnce(() =>
-  [...new Set([...getSyllabusTiers().keys(), ...getWordEntries().keys()])]
+  [...new Set([...getTaughtWords().keys(), ...getWordEntries().keys()])]
     .flatMap((text) => buildWord(text) ?? [])
-    .sort((a, b) => a.tier - b.tier || b.frequency - a.frequency),
+    .sort((a, b) => a.tier - b.tier || a.level - b.level || b.frequency - a.frequency),
 );
 
 const getTextIndex = computeOnce(() => new Map(getLexicon().map((word) => [word.text, word])));
@@ -129,12 +112,16 @@ export function findWord(text: string): LexiconWord | undefined {
   return getTextIndex().get(text);
 }
 
-/** The words that contain `code`, best first. */
-export function findWordsWithCharacter(code: string): LexiconWord[] {
-  return getSimplifiedIndex().get(code) ?? [];
-}
-
 /** The words whose traditional spelling contains `code`, in that spelling and best first. */
 export function findTraditionalWords(code: string): LexiconWord[] {
   return (getTraditionalIndex().get(code) ?? []).map((word) => ({ ...word, text: word.traditional }));
+}
+
+/** The words that contain `code`, best first. A traditional character gets words in traditional spelling. */
+export function findWordsWithCharacter(code: string): LexiconWord[] {
+  return getSimplifiedIndex().get(code) ?? findTraditionalWords(code);
+}
+
+export function isModernWord(word: LexiconWord): boolean {
+  return word.tier <= TIERS.modern;
 }

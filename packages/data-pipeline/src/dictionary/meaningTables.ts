@@ -4,9 +4,9 @@ import { readTableRows } from '../sourceGlyphs/tableFile';
 import { computeOnce, indexItems } from './collections';
 
 /** Meanings by reading. A meaning that is not split by reading has the key `ANY_READING`. */
-export type MeaningsByReading = Map<string, string>;
+type MeaningsByReading = Map<string, string>;
 
-export const ANY_READING = '';
+const ANY_READING = '';
 
 const CHINESE_DIRECTORY = new URL('../../tables/meanings/', import.meta.url);
 
@@ -30,11 +30,24 @@ const getChineseMeanings = computeOnce(() =>
 
 const getEnglishOverrides = computeOnce(() => readMeaningTables(['dictionary/englishMeanings.tsv']));
 
-export function findChineseMeanings(code: string): MeaningsByReading | undefined {
-  return getChineseMeanings().get(code);
+function selectMeaning(meanings: MeaningsByReading | undefined, reading: string): string | undefined {
+  return meanings?.get(reading) ?? meanings?.get(ANY_READING);
 }
 
-/** The meanings that replace CC-CEDICT's, where its leading senses mislead or are unfit for children. */
-export function findEnglishOverrides(code: string): MeaningsByReading | undefined {
-  return getEnglishOverrides().get(code);
+export function hasChineseMeaning(code: string): boolean {
+  return getChineseMeanings().has(code);
+}
+
+export function findChineseMeaning(code: string, reading: string): string | undefined {
+  return selectMeaning(getChineseMeanings().get(code), reading);
+}
+
+/** The readings of `code` that have a Chinese meaning of their own. */
+export function listExplainedReadings(code: string): string[] {
+  return [...(getChineseMeanings().get(code)?.keys() ?? [])].filter((reading) => reading !== ANY_READING);
+}
+
+/** The meaning that replaces CC-CEDICT's, where its leading senses mislead or are unfit for children. */
+export function findEnglishOverride(code: string, reading: string): string | undefined {
+  return selectMeaning(getEnglishOverrides().get(code), reading);
 }

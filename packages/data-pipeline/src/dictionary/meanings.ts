@@ -1,23 +1,18 @@
 import type { Meaning } from '@inkgrid/core';
 
 import { findEnglishMeaning } from './englishMeanings';
-import { ANY_READING, findChineseMeanings } from './meaningTables';
+import { findChineseMeaning } from './meaningTables';
 import { findStandardForm } from './standardForms';
 
 const RELATION_LABELS = { traditional: '繁体字', variant: '异体字' };
 
-function findOwnChineseMeaning(code: string, reading: string): string | undefined {
-  const meanings = findChineseMeanings(code);
-  return meanings?.get(reading) ?? meanings?.get(ANY_READING);
-}
-
-function findChineseMeaning(code: string, reading: string): string | undefined {
+function buildChineseMeaning(code: string, reading: string): string | undefined {
   const standardForm = findStandardForm(code, reading);
   if (!standardForm) {
-    return findOwnChineseMeaning(code, reading);
+    return findChineseMeaning(code, reading);
   }
   const reference = `“${standardForm.code}”的${RELATION_LABELS[standardForm.relation]}。`;
-  return reference + (findOwnChineseMeaning(standardForm.code, reading) ?? '');
+  return reference + (findChineseMeaning(standardForm.code, reading) ?? '');
 }
 
 /** One line for each reading that has a meaning, or the plain meaning if every reading has the same. */
@@ -36,7 +31,7 @@ function joinMeanings(
 }
 
 export function buildMeaning(code: string, readings: readonly string[]): Meaning {
-  const zh = joinMeanings(readings, '：', (reading) => findChineseMeaning(code, reading));
+  const zh = joinMeanings(readings, '：', (reading) => buildChineseMeaning(code, reading));
   const en = joinMeanings(readings, ': ', (reading) =>
     findEnglishMeaning(code, reading, readings.length === 1),
   );

@@ -7,8 +7,8 @@ import { readTableRows } from '../sourceGlyphs/tableFile';
 import { findCharacterEntries } from './cedict';
 import { computeOnce, indexItems } from './collections';
 import { getWordFrequency } from './frequencies';
-import { findWordsWithCharacter, TIERS } from './lexicon';
-import { ANY_READING, findChineseMeanings } from './meaningTables';
+import { findWordsWithCharacter, isModernWord } from './lexicon';
+import { listExplainedReadings } from './meaningTables';
 import { extractSenses, SENSE_CLASSES } from './senses';
 
 const getReadingOverrides = computeOnce(
@@ -44,8 +44,7 @@ function listCandidateReadings(code: string): string[] {
 /** The readings that a textbook teaches or that have a Chinese meaning. */
 function listRequiredReadings(code: string): string[] {
   const taughtReadings = (getTextbookItems().get(code) ?? []).flatMap((item) => item.reading ?? []);
-  const explainedReadings = [...(findChineseMeanings(code)?.keys() ?? [])];
-  return [...explainedReadings, ...taughtReadings].filter((reading) => reading !== ANY_READING);
+  return [...listExplainedReadings(code), ...taughtReadings];
 }
 
 /**
@@ -53,7 +52,7 @@ function listRequiredReadings(code: string): string[] {
  * that is in no modern word keeps each reading with a current sense.
  */
 function listAttestedReadings(code: string, candidates: readonly string[]): string[] {
-  const modernWords = findWordsWithCharacter(code).filter((word) => word.tier <= TIERS.modern);
+  const modernWords = findWordsWithCharacter(code).filter(isModernWord);
   const usedReadings = new Set(modernWords.flatMap((word) => findSyllables(word, code)));
   return candidates.filter((reading, index) => {
     const senses = findCharacterEntries(code)

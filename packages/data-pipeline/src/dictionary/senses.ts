@@ -20,6 +20,14 @@ const DATED_LABEL =
 const NAME_NOTE = /\bsurname\b|used in (\w+ )?names/;
 const PARENTHESES = / ?\((?:[^()]|\([^()]*\))*\)/g;
 const CLUTTER_IN_PARENTHESES = /bound form|CL:|pr\.|Kangxi|Note:|lit\. and fig\.|\p{Script=Han}/u;
+const ABBREVIATIONS: Record<string, string> = {
+  sth: 'something',
+  sb: 'someone',
+  'abbr. for': 'short for',
+  'coll.': 'informal',
+  'onom.': 'sound',
+};
+const ABBREVIATION = /\b(?:sth\b|sb\b|abbr\. for|coll\.|onom\.)/g;
 const MAX_PARENTHESES_LENGTH = 45;
 /** A semicolon that is not inside parentheses. */
 const GLOSS_SEPARATOR = /; (?![^(]*\))/;
@@ -46,8 +54,7 @@ function splitGlosses(plainSense: string): string[] {
   );
   // A grammatical particle is explained by a note alone. A colon would read as the label of a reading.
   return (shortText.trim() || text.replace(/^\((.*)\)$/, '$1'))
-    .replace(/\bsth\b/g, 'something')
-    .replace(/\bsb\b/g, 'someone')
+    .replace(ABBREVIATION, (abbreviation) => ABBREVIATIONS[abbreviation])
     .replaceAll(': ', ', ')
     .split(GLOSS_SEPARATOR)
     .map((gloss) => gloss.trim())

@@ -1,7 +1,7 @@
 import simplifiedForms from '@pinyin-pro/data/traditional.json';
 
 import { findCharacterEntries, type CedictEntry } from './cedict';
-import { findChineseMeanings } from './meaningTables';
+import { hasChineseMeaning } from './meaningTables';
 import { findVariantTarget } from './senses';
 
 export interface StandardForm {
@@ -22,7 +22,7 @@ function findEntryStandardForm(code: string, entry: CedictEntry): StandardForm |
 
 /** The character that is written today in place of `code` with `reading`; undefined if `code` is standard. */
 export function findStandardForm(code: string, reading: string): StandardForm | undefined {
-  if (findChineseMeanings(code)) {
+  if (hasChineseMeaning(code)) {
     return undefined;
   }
   const entries = findCharacterEntries(code);
