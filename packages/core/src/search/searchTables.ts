@@ -6,7 +6,10 @@ export interface Radical {
   radical: string;
   /** The attached forms, such as 氵 and 氺. */
   forms: readonly string[];
+  /** The stroke count of `attachedForm` where there is one, otherwise of `radical`. */
   strokeCount: number;
+  /** Marks a second picker entry of `radical`, for a form with another stroke count: 氵 under three strokes. */
+  attachedForm?: string;
 }
 
 /** In ascending order of count. */

@@ -1,0 +1,68 @@
+import type { ComponentTree } from '../decomposition';
+import { getAxis, isEnclosure, isSingleStroke } from './componentTree';
+
+export interface RegroupContext {
+  /** Builds the component that `children` form under `operator`. */
+  joinParts(operator: string, children: ComponentTree[]): ComponentTree;
+  /** True for a radical and for a single-component character, which stay whole. */
+  isAtomic(part: ComponentTree): boolean;
+}
+
+type Layout = [operator: string, children: ComponentTree[]];
+
+const TICK_SEQUENCES = ['3', '4'];
+/** These wrap their contents from two opposite sides, although they are radicals or single components. */
+const SEPARABLE_COMPONENTS = ['衣'];
+
+/** A tick belongs to the part under it: 岛 is a bird around 山, not 丿 over the rest. */
+function attachTick(tree: ComponentTree, context: RegroupContext): Layout | null {
+  const [tick, next, ...rest] = tree.children;
+  if (getAxis(tree) !== 'vertical' || !TICK_SEQUENCES.includes(tick.sequence)) return null;
+  if (rest.length > 0) return ['⿱', [context.joinParts('⿱', [tick, next]), ...rest]];
+  if (context.isAtomic(next) || next.operator === null) return null;
+  if (getAxis(next) !== 'vertical' && !isEnclosure(next)) return null;
+  const [first, ...others] = next.children;
+  return [next.operator, [context.joinParts('⿱', [tick, first]), ...others]];
+}
+
+/** Contents between the halves of a component make three parts: 街, 辩, 哀. */
+function insertBetweenHalves(tree: ComponentTree, context: RegroupContext): Layout | null {
+  const [outer, inner] = tree.children;
+  if (
+    outer.children.length !== 2 ||
+    (context.isAtomic(outer) && !SEPARABLE_COMPONENTS.includes(outer.component))
+  )
+    return null;
+  const children = [outer.children[0], inner, outer.children[1]];
+  if (getAxis(outer) === 'horizontal' && '⿴⿵'.includes(tree.operator ?? '')) return ['⿲', children];
+  return getAxis(outer) === 'vertical' && tree.operator === '⿴' ? ['⿳', children] : null;
+}
+
+/** Contents in a corner of a compound belong to the part at that corner: 旗 is 方 beside the rest. */
+function moveIntoCorner(tree: ComponentTree, context: RegroupContext): Layout | null {
+  const [outer, inner] = tree.children;
+  if (
+    context.isAtomic(outer) ||
+    outer.operator === null ||
+    (outer.children.some(isSingleStroke) && outer.children.length === 2)
+  )
+    return null;
+  const replaceChild = (index: number, operator: string): Layout => [
+    outer.operator ?? operator,
+    outer.children.with(index, context.joinParts(operator, [outer.children.at(index) ?? outer, inner])),
+  ];
+  if (getAxis(outer) === 'horizontal' && tree.operator === '⿸') return replaceChild(-1, '⿱');
+  if (getAxis(outer) === 'horizontal' && tree.operator === '⿹') return replaceChild(0, '⿱');
+  if (getAxis(outer) === 'vertical' && tree.operator === '⿵') return replaceChild(-1, '⿵');
+  return outer.operator === '⿸' && tree.operator === '⿸' ? replaceChild(-1, '⿱') : null;
+}
+
+/**
+ * IDS data describes some characters by their history or by their geometry. Returns the layout that a
+ * reader sees instead, or null when that is the layout of `tree`.
+ */
+export function regroupParts(tree: ComponentTree, context: RegroupContext): Layout | null {
+  return isEnclosure(tree)
+    ? (insertBetweenHalves(tree, context) ?? moveIntoCorner(tree, context))
+    : attachTick(tree, context);
+}

@@ -1,0 +1,117 @@
+import {
+  type ComponentTree,
+  Decomposer,
+  type IdsTable,
+  type Part,
+  rebasePart,
+  type Split,
+} from '../decomposition';
+import { type ComponentForms, getWrittenForm, isDisplayable } from './componentForms';
+import { isSingleStroke, OVERLAY_OPERATOR } from './componentTree';
+import { type RegroupContext, regroupParts } from './regroupParts';
+
+export interface AnalysisSources {
+  idsTable: IdsTable;
+  sequences: ReadonlyMap<string, string>;
+  /** The main form of each radical, by each of its forms. */
+  mainForms: ReadonlyMap<string, string>;
+  componentForms: ComponentForms;
+  /** 独体字. */
+  singleCharacters: ReadonlySet<string>;
+  /** 通用规范汉字表. */
+  standardCharacters: ReadonlySet<string>;
+}
+
+/** Added to the cost of a split, so that the split into familiar parts wins. */
+const RARE_PART_COST = 0.3;
+const UNDISPLAYABLE_PART_COST = 0.5;
+const SINGLE_STROKE_COST = 1.5;
+/** An overlay is the last resort, and 行 around 圭 wins over the graphical 徍 beside 亍. */
+const OPERATOR_COSTS: Record<string, number> = { [OVERLAY_OPERATOR]: 3, '⿴': -0.7 };
+
+/** Builds the tree of components that a teacher would give, from the candidate splits of the IDS data. */
+export class TreeBuilder implements RegroupContext {
+  private readonly decomposer: Decomposer;
+  private readonly componentsByIds = new Map<string, string>();
+
+  constructor(private readonly sources: AnalysisSources) {
+    this.decomposer = new Decomposer(sources.idsTable, sources.sequences);
+    for (const [component, descriptions] of sources.idsTable) {
+      if (!sources.sequences.has(component)) continue;
+      for (const ids of descriptions) {
+        if (!this.componentsByIds.has(ids) || this.isFamiliar(component))
+          this.componentsByIds.set(ids, component);
+      }
+    }
+  }
+
+  /** Every `component` in the tree is a written form, such as 礻, or an IDS. */
+  buildCharacterTree(character: string): ComponentTree {
+    const sequence = this.sources.sequences.get(character);
+    if (sequence === undefined) throw new Error(`character ${character} has no standard sequence`);
+    const strokeIndices = Array.from(sequence, (_, index) => index);
+    return { ...this.buildTree({ component: character, sequence, strokeIndices }), component: character };
+  }
+
+  /** The parts of each split of `part` that the IDS data gives, as written forms. */
+  listAlternatives(part: Part): Part[][] {
+    return this.decomposer
+      .listSplits(part.component, part.sequence)
+      .map((split) => split.parts.map((child) => this.nameForm(rebasePart(child, part.strokeIndices))));
+  }
+
+  isAtomic({ component }: Part): boolean {
+    return this.sources.mainForms.has(component) || this.sources.singleCharacters.has(component);
+  }
+
+  isFamiliar(form: string): boolean {
+    return this.sources.mainForms.has(form) || this.sources.standardCharacters.has(form);
+  }
+
+  joinParts(operator: string, children: ComponentTree[]): ComponentTree {
+    const strokes = children
+      .flatMap((child) =>
+        child.strokeIndices.map((index, offset) => ({ index, digit: child.sequence[offset] })),
+      )
+      .sort((first, second) => first.index - second.index);
+    const ids = operator + children.map((child) => child.component).join('');
+    return this.regroup({
+      component: this.componentsByIds.get(ids) ?? ids,
+      sequence: strokes.map((stroke) => stroke.digit).join(''),
+      strokeIndices: strokes.map((stroke) => stroke.index),
+      operator,
+      children,
+    });
+  }
+
+  private nameForm(part: Part): Part {
+    return { ...part, component: getWrittenForm(this.sources.componentForms, part) };
+  }
+
+  private calculatePartCost(part: Part): number {
+    if (isSingleStroke(part)) return SINGLE_STROKE_COST;
+    const { component } = this.nameForm(part);
+    if (this.isFamiliar(component)) return 0;
+    return isDisplayable(component) ? RARE_PART_COST : UNDISPLAYABLE_PART_COST;
+  }
+
+  private calculateSplitCost({ operator, parts, cost }: Split): number {
+    const operatorCost = OPERATOR_COSTS[operator] ?? 0;
+    return parts.reduce((sum, part) => sum + this.calculatePartCost(part), cost + operatorCost);
+  }
+
+  private buildTree(part: Part): ComponentTree {
+    const split = this.decomposer
+      .listSplits(part.component, part.sequence)
+      .toSorted((first, second) => this.calculateSplitCost(first) - this.calculateSplitCost(second))
+      .at(0);
+    const children = split?.parts.map((child) => this.buildTree(rebasePart(child, part.strokeIndices))) ?? [];
+    return this.regroup({ ...this.nameForm(part), operator: split?.operator ?? null, children });
+  }
+
+  private regroup(tree: ComponentTree): ComponentTree {
+    if (tree.operator === null || this.sources.singleCharacters.has(tree.component)) return tree;
+    const [operator, children] = regroupParts(tree, this) ?? [tree.operator, tree.children];
+    return { ...tree, operator, children };
+  }
+}
