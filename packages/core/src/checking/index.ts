@@ -1,2 +1,3 @@
-export { checkStroke, type CheckInput, type Placement } from './checkStroke';
+export type { CheckInput, Placement } from './checkInput';
+export { checkStroke } from './checkStroke';
 export type { Rejection, RejectionDetail, RejectionReason, StrokeRelation, StrokeVerdict } from './verdict';

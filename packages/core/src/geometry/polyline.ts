@@ -56,3 +56,19 @@ export function resamplePolyline(points: readonly Point[], pointCount: number): 
   while (samples.length < pointCount) samples.push(points[points.length - 1]);
   return samples;
 }
+
+/** `points` less their first `length` units of arc length; the last point alone if they are shorter. */
+export function trimPolylineStart(points: readonly Point[], length: number): Point[] {
+  let remainingLength = length;
+  for (let index = 1; index < points.length; index++) {
+    const step = getDistance(points[index - 1], points[index]);
+    if (step > remainingLength) {
+      return [
+        interpolatePoint(points[index - 1], points[index], remainingLength / step),
+        ...points.slice(index),
+      ];
+    }
+    remainingLength -= step;
+  }
+  return points.slice(-1);
+}

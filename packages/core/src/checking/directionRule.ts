@@ -1,0 +1,52 @@
+import { BOX_SIZE, getDistance, getPolylineLength, resamplePolyline, trimPolylineStart } from '../geometry';
+import { SAMPLE_COUNT, type StrokeShape } from './strokeShape';
+
+/** The specification's cosine of 0.7, as a shortfall from 1 so that a grid's tolerance can scale it. */
+const MAX_COSINE_SHORTFALL = 0.3;
+/** A direction spans this many samples, which averages out tremor. */
+const DIRECTION_SPAN = 10;
+/** Writers divide a stroke differently among its segments, so a direction may match this many samples away. */
+const MATCH_WINDOW = 12;
+const DIRECTION_COUNT = SAMPLE_COUNT - DIRECTION_SPAN;
+
+/** The brush entry (顿笔), which a finger omits, is this fraction of a stroke, up to `MAX_ENTRY_LENGTH`. */
+const ENTRY_FRACTION = 0.15;
+const MAX_ENTRY_LENGTH = 0.07 * BOX_SIZE;
+
+function getUnitDirections({ points }: StrokeShape): { xs: number[]; ys: number[] } {
+  const entryLength = Math.min(MAX_ENTRY_LENGTH, ENTRY_FRACTION * getPolylineLength(points));
+  const samples = resamplePolyline(trimPolylineStart(points, entryLength), SAMPLE_COUNT);
+  const xs: number[] = [];
+  const ys: number[] = [];
+  for (let index = 0; index < DIRECTION_COUNT; index++) {
+    const from = samples[index];
+    const to = samples[index + DIRECTION_SPAN];
+    const length = getDistance(from, to) || 1;
+    xs.push((to[0] - from[0]) / length);
+    ys.push((to[1] - from[1]) / length);
+  }
+  return { xs, ys };
+}
+
+/** The mean cosine between each direction of `ink` and the best nearby direction of `model`. */
+export function getDirectionCosine(ink: StrokeShape, model: StrokeShape): number {
+  const inkDirections = getUnitDirections(ink);
+  const { xs, ys } = getUnitDirections(model);
+  let sum = 0;
+  for (let index = 0; index < DIRECTION_COUNT; index++) {
+    const x = inkDirections.xs[index];
+    const y = inkDirections.ys[index];
+    const lastIndex = Math.min(DIRECTION_COUNT - 1, index + MATCH_WINDOW);
+    let bestCosine = -1;
+    for (let modelIndex = Math.max(0, index - MATCH_WINDOW); modelIndex <= lastIndex; modelIndex++) {
+      const cosine = x * xs[modelIndex] + y * ys[modelIndex];
+      if (cosine > bestCosine) bestCosine = cosine;
+    }
+    sum += bestCosine;
+  }
+  return sum / DIRECTION_COUNT;
+}
+
+export function meetsDirectionLimit(cosine: number, tolerance: number): boolean {
+  return 1 - cosine <= MAX_COSINE_SHORTFALL * tolerance;
+}

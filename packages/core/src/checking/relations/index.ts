@@ -1,0 +1,20 @@
+import type { CheckInput } from '../checkInput';
+import type { Comparison } from '../comparison';
+import type { Rejection } from '../verdict';
+import { findJunctionFault } from './junctionRule';
+import { findLengthFault } from './lengthRule';
+import { findOpeningFault } from './openingRule';
+
+/**
+ * The first broken relation to an earlier stroke. These relations tell look-alike characters apart.
+ *
+ * A writer may relate a stroke to their own earlier ink, or to the medians that it snapped to on screen.
+ * A relation counts as broken only when it is broken with both.
+ */
+export function findRelationFault(input: CheckInput, comparison: Comparison): Rejection | null {
+  return (
+    findOpeningFault(input, comparison) ??
+    findJunctionFault(input, comparison) ??
+    findLengthFault(input, comparison)
+  );
+}

@@ -1,0 +1,97 @@
+import { BOX_SIZE, findCrossing, getDistance, getDistanceToPolyline, type Point } from '../../geometry';
+import type { CheckInput } from '../checkInput';
+import type { Comparison } from '../comparison';
+import { MAX_ENDPOINT_DISTANCE } from '../positionRules';
+import { createRejection, type Rejection, type StrokeRelation } from '../verdict';
+import { getOwnInk } from './ownInk';
+
+/** Medians run along the middle of thick strokes, so two strokes that touch leave up to this gap. */
+const MAX_TOUCH_GAP = 0.06 * BOX_SIZE;
+/** An overhang up to this length is hidden in the other stroke's thickness. */
+const MAX_HIDDEN_OVERHANG = 0.025 * BOX_SIZE;
+/** Ink that sticks out by this length does so deliberately (出头). */
+const MIN_DELIBERATE_OVERHANG = 0.08 * BOX_SIZE;
+/** A model that sticks out by this length leaves room for a writer's error. */
+const MIN_REQUIRED_OVERHANG = 0.12 * BOX_SIZE;
+const MIN_DELIBERATE_GAP = 0.15 * BOX_SIZE;
+/** A junction this near an end of the other stroke is a corner, where overhang is a matter of style. */
+const MIN_JUNCTION_INSET = 0.1 * BOX_SIZE;
+
+type Polyline = readonly Point[];
+
+/** One end of the ink and of the model; each polyline starts at that end. */
+interface StrokeEnd {
+  name: 'start' | 'end';
+  ink: Polyline;
+  model: Polyline;
+}
+
+/** How far the first point of `stroke` lies beyond `other`; negative if the stroke does not cross it. */
+function getOverhang(stroke: Polyline, other: Polyline): number {
+  const distance = getDistanceToPolyline(stroke[0], other);
+  return findCrossing(stroke, other) ? distance : -distance;
+}
+
+function isInterior(point: Point, other: Polyline): boolean {
+  return [other[0], other[other.length - 1]].every((end) => getDistance(point, end) >= MIN_JUNCTION_INSET);
+}
+
+/** The model sticks out by `modelOverhang`, and the ink barely does. */
+function judgeCrossing(modelOverhang: number, overhang: number, ownOverhang: number): StrokeRelation | null {
+  const isAtOtherStroke = Math.min(overhang, ownOverhang) > -MIN_JUNCTION_INSET;
+  const minOwnOverhang = Math.max(MAX_HIDDEN_OVERHANG, modelOverhang - MAX_ENDPOINT_DISTANCE);
+  return isAtOtherStroke &&
+    Math.max(overhang, ownOverhang) < modelOverhang / 2 &&
+    ownOverhang < minOwnOverhang
+    ? 'mustCross'
+    : null;
+}
+
+/** The model ends on the other stroke, and the ink runs through it or ends far from it. */
+function judgeTouching(overhang: number, ownOverhang: number): StrokeRelation | null {
+  if (overhang >= MAX_TOUCH_GAP && ownOverhang >= MIN_DELIBERATE_OVERHANG) return 'mustNotCross';
+  return Math.abs(overhang) >= MIN_DELIBERATE_OVERHANG && ownOverhang <= -MIN_DELIBERATE_GAP
+    ? 'mustTouch'
+    : null;
+}
+
+function findBrokenRelation(
+  input: CheckInput,
+  otherIndex: number,
+  { ink, model }: StrokeEnd,
+): StrokeRelation | null {
+  const median = input.medians[otherIndex];
+  const modelDistance = getDistanceToPolyline(model[0], median);
+  // Neither relation can be broken by an error that is small beside the end's distance from the other stroke.
+  if (modelDistance > 2 * getDistance(ink[0], model[0])) return null;
+  const crossing = findCrossing(model, median);
+  if (!isInterior(crossing ?? model[0], median)) return null;
+  const isCrossing = crossing !== null && modelDistance >= MIN_REQUIRED_OVERHANG;
+  const isTouching = modelDistance <= (crossing ? MAX_HIDDEN_OVERHANG : MAX_TOUCH_GAP);
+  if (!isCrossing && !isTouching) return null;
+  const overhang = getOverhang(ink, median);
+  const ownOverhang = getOverhang(ink, getOwnInk(input, otherIndex));
+  return isCrossing
+    ? judgeCrossing(modelDistance, overhang, ownOverhang)
+    : judgeTouching(overhang, ownOverhang);
+}
+
+function checkEnd(input: CheckInput, end: StrokeEnd): Rejection | null {
+  if (getDistance(end.ink[0], end.model[0]) < MAX_TOUCH_GAP) return null;
+  for (let otherStrokeIndex = 0; otherStrokeIndex < input.strokeIndex; otherStrokeIndex++) {
+    const type = findBrokenRelation(input, otherStrokeIndex, end);
+    // Components touch by chance; only a start on the previous stroke is sure to touch by design.
+    const isByChance =
+      type === 'mustTouch' && (end.name === 'end' || otherStrokeIndex < input.strokeIndex - 1);
+    if (type && !isByChance) return createRejection(end.name, { type, otherStrokeIndex });
+  }
+  return null;
+}
+
+/** Each end must stick out of an earlier stroke where the model's does (力), and rest on it where that does (刀). */
+export function findJunctionFault(input: CheckInput, { ink, model }: Comparison): Rejection | null {
+  return (
+    checkEnd(input, { name: 'start', ink: ink.vertices, model: model.vertices }) ??
+    checkEnd(input, { name: 'end', ink: [...ink.vertices].reverse(), model: [...model.vertices].reverse() })
+  );
+}
