@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { loadDictionary } from '../dictionary';
 import { getGb2312Characters } from '../dictionary/gb2312';
+import { loadGlyphs } from '../glyphs/loadGlyphs';
 import { readTableRows } from '../sourceGlyphs/tableFile';
 import { loadLevelLists, loadVolumes } from '.';
 import { formatWord, parseWord } from './wordCells';
@@ -152,6 +153,12 @@ describe('loadLevelLists', () => {
 });
 
 describe('list coverage', () => {
+  it('has stroke data for every character of every list', () => {
+    const glyphs = loadGlyphs();
+
+    expect([...listedCodes].filter((code) => !glyphs.get(code)?.strokes.length)).toEqual([]);
+  });
+
   it('has a Chinese meaning for all of GB 2312 and every character of every list', () => {
     const dictionary = loadDictionary(new Set([...getGb2312Characters(), ...listedCodes]));
 
