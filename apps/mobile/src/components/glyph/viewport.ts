@@ -1,0 +1,32 @@
+import { BOX_SIZE, type Point } from '@inkgrid/core';
+import type { Viewport } from './GlyphBox';
+
+export const MAX_ZOOM = 8;
+
+function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+function keepInsideBox({ left, top, side }: Viewport): Viewport {
+  return { left: clamp(left, 0, BOX_SIZE - side), top: clamp(top, 0, BOX_SIZE - side), side };
+}
+
+export function getZoom(viewport: Viewport): number {
+  return BOX_SIZE / viewport.side;
+}
+
+/** Magnifies by `factor`, holding `focus` (in fractions of the view) still. */
+export function zoomViewport(viewport: Viewport, factor: number, focus: Point): Viewport {
+  const side = clamp(viewport.side / factor, BOX_SIZE / MAX_ZOOM, BOX_SIZE);
+  const shrinkage = viewport.side - side;
+  return keepInsideBox({
+    left: viewport.left + shrinkage * focus[0],
+    top: viewport.top + shrinkage * focus[1],
+    side,
+  });
+}
+
+/** Drags the content by `offset`, in fractions of the view. */
+export function panViewport({ left, top, side }: Viewport, offset: Point): Viewport {
+  return keepInsideBox({ left: left - offset[0] * side, top: top - offset[1] * side, side });
+}
