@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'lucide-react-native',
 ];
 
 function createProject(platform, testMatch) {
@@ -15,6 +16,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
     testMatch,

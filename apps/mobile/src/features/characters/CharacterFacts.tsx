@@ -1,0 +1,84 @@
+import type { Character, ListItem } from '@inkgrid/core';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { characterStrings } from '../../locales/character';
+import { levelTagStrings } from '../../locales/levelTags';
+import { useStrings } from '../../locales/stringTable';
+import { colors, spacing } from '../../theme/tokens';
+import { useSpeech } from '../speech/useSpeech';
+
+/** A voice gives a lone polyphone its commonest reading, so another reading is spoken in a word. */
+function getSpokenText(character: Character, item: ListItem): string {
+  const { code, pinyin, words } = character;
+  if (item.reading === undefined || item.reading === pinyin[0]) return code;
+  const word = item.word ?? words.find((each) => each.pinyin[[...each.text].indexOf(code)] === item.reading);
+  return word?.text ?? code;
+}
+
+function Fact({ name, value }: { name: string; value: string }): ReactNode {
+  return (
+    <View accessible style={styles.fact}>
+      <Text preset="caption" color="secondaryText">
+        {name}
+      </Text>
+      <Text>{value}</Text>
+    </View>
+  );
+}
+
+export function CharacterFacts({ character, item }: { character: Character; item: ListItem }): ReactNode {
+  const strings = useStrings(characterStrings);
+  const levelTags = useStrings(levelTagStrings);
+  const speak = useSpeech();
+  const reading = item.reading ?? character.pinyin[0];
+  const otherReadings = character.pinyin.filter((each) => each !== reading);
+  return (
+    <View style={styles.facts}>
+      <View style={styles.reading}>
+        <Text preset="pinyinLarge" numberOfLines={1} adjustsFontSizeToFit style={styles.pinyin}>
+          {reading}
+        </Text>
+        {speak && (
+          <IconButton
+            label={strings.speak}
+            icon={Volume2}
+            color="primary"
+            onPress={() => speak(getSpokenText(character, item))}
+          />
+        )}
+      </View>
+      {otherReadings.length > 0 && (
+        <Text preset="pinyinSmall" color="secondaryText">
+          {`${strings.otherReadings} ${otherReadings.join(', ')}`}
+        </Text>
+      )}
+      <Fact name={strings.radical} value={character.radicalForm} />
+      <Fact name={strings.strokes} value={String(character.totalStrokes)} />
+      <Fact name={strings.structure} value={strings.structures[character.structure]} />
+      <View style={styles.tags}>
+        {character.levels.map((level) => levelTags[level] && <Tag key={level} label={levelTags[level]} />)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flex: 1 },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  pinyin: { flexShrink: 1 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.tight,
+    paddingVertical: 7,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.separator,
+  },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight, paddingTop: spacing.small },
+});

@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '../components/Screen';
+
+export function TestScreen(_props: StaticScreenProps<{ testId: string }>): ReactNode {
+  return <Screen title="Test">{null}</Screen>;
+}
