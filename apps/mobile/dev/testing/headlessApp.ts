@@ -6,6 +6,12 @@ import { createSampleStrokeResults } from '../fakes/sampleStrokeResults';
 import { completeAttempt, startAttempt } from '../../src/features/history/attemptThunks';
 import { getToday } from '../../src/features/history/today';
 import { createProfile } from '../../src/features/profiles/profileThunks';
+import { cacheDefinition } from '../../src/features/definitions/definitionsSlice';
+import { setLanguage } from '../../src/features/settings/preferencesSlice';
+import { updateSettings } from '../../src/features/settings/settingsSlice';
+import { saveSheet } from '../../src/features/sheets/sheetsSlice';
+import { startTest } from '../../src/features/tests/testThunks';
+import { saveWordList } from '../../src/features/wordLists/wordListsSlice';
 import { createAppStore } from '../../src/features/appState/createAppStore';
 
 // prettier-ignore
@@ -101,4 +107,23 @@ export function dictateCharacter(app, code, score) {
 export function answerTestItem(app, testId, itemIndex, score) {
   const { code } = TEST_ITEMS[itemIndex];
   return writeCharacter(app, code, { kind: 'test', score, testItem: { testId, itemIndex } });
+}
+
+/** Gives the active profile a row in every table. */
+export async function addRowToEveryTable(app) {
+  app.clock.advance(1000);
+  app.dispatch(setLanguage('zh'));
+  app.dispatch(updateSettings({ grid: 'tian' }));
+  app.dispatch(cacheDefinition({ char: '火', senses: [{ text: 'fire', examples: [] }] }));
+  app.dispatch(saveSheet(SHEET_FIELDS));
+  app.dispatch(saveWordList(WORD_LIST_FIELDS));
+  await writeCharacter(app, '火', {
+    kind: 'dictation',
+    score: 40,
+    misses: [{ strokeIndex: 2, reason: 'order' }],
+  });
+  const testId = app.dispatch(startTest({ type: 'favorites' }, TEST_ITEMS));
+  for (const itemIndex of TEST_ITEMS.keys())
+    await answerTestItem(app, testId, itemIndex, 50 + itemIndex * 10);
+  await app.flush();
 }

@@ -7,6 +7,8 @@ import type { Rows, Table } from './table';
 const FIRST_BATCH_SIZE = 2;
 const BATCH_SIZE = 32;
 
+export type StorageWrite = readonly [key: string, value: string];
+
 interface Page<Row> {
   rows: Row[];
   /** The length of the serialised rows; measured when first needed. */
@@ -19,10 +21,16 @@ export class TablePages<Row> {
   private pages: (Page<Row> | null)[] | null = null;
 
   constructor(
-    private readonly storage: Pick<GuardedStorage, 'read'>,
     readonly table: Table<Row>,
     readonly ownerId: string,
   ) {}
+
+  /** The writes that store `rows` for an owner that has no page yet. */
+  static paginate<Row>(table: Table<Row>, ownerId: string, rows: readonly Row[]): StorageWrite[] {
+    const tablePages = new TablePages(table, ownerId);
+    tablePages.pages = [];
+    return tablePages.diff(Object.fromEntries(rows.map((row) => [table.getRowId(row), row])));
+  }
 
   get isOpen(): boolean {
     return this.pages !== null;
@@ -36,8 +44,11 @@ export class TablePages<Row> {
    * Reads the pages that have not been read. `onRows` runs synchronously with their adoption, because a
    * `diff` that lacked the new rows would delete them. Calls must not overlap.
    */
-  async load(onRows: (rows: Row[]) => void): Promise<void> {
-    const results = await (this.pages ? this.readUnreadablePages(this.pages) : this.readAllPages());
+  async load(storage: GuardedStorage, onRows: (rows: Row[]) => void): Promise<void> {
+    const unreadableIndices = this.pages?.flatMap((page, index) => (page === null ? [index] : []));
+    const results = await (unreadableIndices
+      ? this.readPages(storage, unreadableIndices)
+      : this.readAllPages(storage));
     const pages = (this.pages ??= []);
     const loadedRows: Row[] = [];
     for (const [index, result] of results) {
@@ -49,7 +60,7 @@ export class TablePages<Row> {
   }
 
   /** Records `rows` as the table's content, and returns the writes that store it, in a kill-safe order. */
-  diff(rows: Rows<Row>): [key: string, value: string][] {
+  diff(rows: Rows<Row>): StorageWrite[] {
     const { pages } = this;
     if (pages === null) return [];
     const previousPageCount = pages.length;
@@ -105,23 +116,17 @@ export class TablePages<Row> {
     return getStorageKey(this.ownerId, this.table.name, index);
   }
 
-  private readPages(indices: number[]): Promise<[number, ReadResult<Row[]>][]> {
+  private readPages(storage: GuardedStorage, indices: number[]): Promise<[number, ReadResult<Row[]>][]> {
     return Promise.all(
-      indices.map(async (index) => [
-        index,
-        await this.storage.read(this.getKey(index), this.table.parsePage),
-      ]),
+      indices.map(async (index) => [index, await storage.read(this.getKey(index), this.table.parsePage)]),
     );
   }
 
-  private readUnreadablePages(pages: (Page<Row> | null)[]): Promise<[number, ReadResult<Row[]>][]> {
-    return this.readPages(pages.flatMap((page, index) => (page === null ? [index] : [])));
-  }
-
-  private async readAllPages(): Promise<[number, ReadResult<Row[]>][]> {
+  private async readAllPages(storage: GuardedStorage): Promise<[number, ReadResult<Row[]>][]> {
     const results: [number, ReadResult<Row[]>][] = [];
     for (let batchSize = FIRST_BATCH_SIZE; ; batchSize = BATCH_SIZE) {
       const batch = await this.readPages(
+        storage,
         Array.from({ length: batchSize }, (_, offset) => results.length + offset),
       );
       for (const entry of batch) {

@@ -29,7 +29,7 @@ export class TableStorage {
     const state: PersistedState = {};
     await Promise.allSettled(
       tables.map((table) =>
-        this.getOpenTable(table, DEVICE_OWNER_ID).pages.load((rows) => {
+        this.getOpenTable(table, DEVICE_OWNER_ID).pages.load(this.storage, (rows) => {
           state[table.name] = table.reducer(undefined, table.loadRows(DEVICE_OWNER_ID, rows));
         }),
       ),
@@ -78,7 +78,7 @@ export class TableStorage {
   private getOpenTable(table: Table<unknown>, ownerId: string): OpenTable {
     const prefix = getTablePrefix(ownerId, table.name);
     const openTable = this.openTables.get(prefix) ?? {
-      pages: new TablePages(this.storage, table, ownerId),
+      pages: new TablePages(table, ownerId),
       runInOrder: createTaskQueue(),
     };
     this.openTables.set(prefix, openTable);
@@ -92,7 +92,7 @@ export class TableStorage {
     const results = await Promise.allSettled(
       openTables.map(({ pages, runInOrder }) =>
         runInOrder(() =>
-          needsLoad(pages) ? pages.load((rows) => this.publishRows(pages, rows)) : undefined,
+          needsLoad(pages) ? pages.load(this.storage, (rows) => this.publishRows(pages, rows)) : undefined,
         ),
       ),
     );

@@ -1,6 +1,7 @@
 import { DEVICE_OWNER_ID, getOwnerPrefix } from '../../store/storageKeys';
 import { unloadOwner } from '../../store/table';
 import type { AppThunk } from '../appState/appThunk';
+import type { RootState } from '../appState/rootReducer';
 import { cleanupTable } from './cleanupSlice';
 import { getHistoryId } from './profileSchema';
 import { profilesTable, selectProfiles } from './profilesSlice';
@@ -30,21 +31,19 @@ export function discardOwner(ownerId: string): AppThunk {
   };
 }
 
+function isReferenced(state: RootState, ownerId: string): boolean {
+  return selectProfiles(state).some((profile) => ownerId === profile.id || ownerId === getHistoryId(profile));
+}
+
 /** Finishes the removals that a kill or a storage failure interrupted. */
 export function resumeCleanup(): AppThunk<Promise<void>> {
   return (dispatch, getState, { tableStorage, runMaintenanceTask, saveState }) =>
     runMaintenanceTask(async () => {
-      const ownerIds = Object.keys(cleanupTable.getRows(getState().cleanup, DEVICE_OWNER_ID));
       // An unreadable page may hold a profile that refers to a marked owner.
-      if (ownerIds.length === 0 || !tableStorage.isComplete(profilesTable, DEVICE_OWNER_ID)) return;
-      const referencedIds = selectProfiles(getState()).flatMap((profile) => [
-        profile.id,
-        getHistoryId(profile),
-      ]);
-      if (!(await saveState())) return;
-      for (const ownerId of ownerIds) {
-        if (referencedIds.includes(ownerId)) dispatch(cleanupTable.removeRows(DEVICE_OWNER_ID, [ownerId]));
-        else await dispatch(removeOwnerKeys(ownerId));
+      if (!tableStorage.isComplete(profilesTable, DEVICE_OWNER_ID)) return;
+      for (const ownerId of Object.keys(cleanupTable.getRows(getState().cleanup, DEVICE_OWNER_ID))) {
+        if (isReferenced(getState(), ownerId)) dispatch(cleanupTable.removeRows(DEVICE_OWNER_ID, [ownerId]));
+        else if (await saveState()) await dispatch(removeOwnerKeys(ownerId));
       }
     });
 }
