@@ -9,10 +9,17 @@ import { readTableRows } from '../sourceGlyphs/tableFile';
 import { CharacterAnalyzer } from './characterAnalyzer';
 import { readComponentForms } from './componentForms';
 import { readMainForms } from './radicalTable';
+import { parseStrokeRanges } from './strokeRanges';
 import type { AnalysisSources } from './treeBuilder';
 
 const FIRST_BASIC_CODE_POINT = 0x4e00;
 const LAST_BASIC_CODE_POINT = 0x9fa5;
+/** cnchar-radical files these under a piece of their phonetic part. */
+const DICTIONARY_ERRORS = '珲笕箦簪';
+
+function getDictionaryForm(character: string): string {
+  return DICTIONARY_ERRORS.includes(character) ? '' : cnchar.radical(character)[0].radical;
+}
 
 function readSources(referenceDirectory: string): AnalysisSources {
   const readText = (file: string): string => readFileSync(path.join(referenceDirectory, file), 'utf8');
@@ -23,6 +30,11 @@ function readSources(referenceDirectory: string): AnalysisSources {
       ...readIdsTable(referenceDirectory),
       ...corrections.map(([component, ids]): [string, string[]] => [component, [ids]]),
     ]),
+    firstOperandIndices: new Map(
+      corrections.flatMap(([component, , ranges]) =>
+        ranges ? [[component, parseStrokeRanges(ranges)]] : [],
+      ),
+    ),
     sequences: readStrokeOrder(referenceDirectory),
     mainForms: readMainForms(),
     componentForms: readComponentForms(),
@@ -46,9 +58,6 @@ export function analyzeCharacters(referenceDirectory: string): Map<string, Chara
   return new Map(
     [...new Set([...basicCharacters, ...sources.standardCharacters])]
       .sort((first, second) => Number(first.codePointAt(0)) - Number(second.codePointAt(0)))
-      .map((character) => [
-        character,
-        analyzer.analyzeCharacter(character, cnchar.radical(character)[0].radical),
-      ]),
+      .map((character) => [character, analyzer.analyzeCharacter(character, getDictionaryForm(character))]),
   );
 }

@@ -1,78 +1,68 @@
 import type { ComponentTree, Part } from '../decomposition';
 import { getAxis, isEnclosure, isSingleStroke, OVERLAY_OPERATOR } from './componentTree';
-import type { AnalysisSources, TreeBuilder } from './treeBuilder';
+import { type EdgePart, listEdgeParts } from './edgeParts';
+import type { TreeBuilder } from './treeBuilder';
 
 /** The five single-stroke radicals, in the order of the stroke classes 1 to 5. */
-export const STROKE_RADICALS = '一丨丿丶乛';
-/** At the top of a part that is not a character, these head the whole character: 劳, 常, 寒, 合, 前. */
-const HEADING_RADICALS = ['艹', '⺮', '宀', '穴', '雨', '人', '⺌', '士', '爫', '罒', '卜', '十'];
+const STROKE_RADICALS = '一丨丿丶乛';
+/** At the top of a part that is not a character, these are the top of the whole character: 劳, 常, 寒, 合. */
+const HEADING_RADICALS = ['艹', '⺮', '宀', '冖', '穴', '雨', '人', '⺌', '士', '爫', '罒', '卜', '十'];
+/** 丷 and 亠 head a character only through these parts (前, 卒, 育), and not in 总 or 弯. */
 const HEADING_PARTS = ['䒑', '𠅃', '𠫓'];
 
-/** A part on the edge of a character. `hidden` lists the sides of it that face the character's middle. */
-interface EdgePart {
-  tree: ComponentTree;
-  hiddenSides: string[];
+export function getFirstStrokePart({ sequence: [digit] }: Part): Part {
+  return { component: STROKE_RADICALS[Number(digit) - 1], sequence: digit, strokeIndices: [0] };
 }
 
-function isUnbroken({ strokeIndices }: Part): boolean {
+function isContiguous({ strokeIndices }: Part): boolean {
   return strokeIndices.every((index, offset) => index === strokeIndices[0] + offset);
 }
 
 /** Finds the part that is a character's radical by the rules of GF 0012. */
 export class RadicalRules {
-  constructor(
-    private readonly sources: AnalysisSources,
-    private readonly builder: TreeBuilder,
-  ) {}
+  constructor(private readonly builder: TreeBuilder) {}
 
   findRadical(tree: ComponentTree, isSingle: boolean): Part {
-    if (this.isRadical(tree)) return tree;
-    const part = isSingle ? this.findInSingle(tree) : this.findInCompound(tree);
-    if (part) return part;
-    const sequence = tree.sequence[0];
-    return { component: STROKE_RADICALS[Number(sequence) - 1], sequence, strokeIndices: [0] };
+    if (this.builder.isRadical(tree)) return tree;
+    const positionedPart = isSingle ? undefined : this.findByPosition(tree);
+    return positionedPart ?? this.findAtFirstStroke(tree) ?? getFirstStrokePart(tree);
   }
 
-  private isRadical(part: Part): boolean {
-    return this.sources.mainForms.has(part.component);
+  private isMultiStrokeRadical(part: Part): boolean {
+    return this.builder.isRadical(part) && !isSingleStroke(part);
   }
 
-  /** A single component has no positions, except a head (六, 象) or a radical with one stroke added (太, 刃). */
-  private findInSingle(tree: ComponentTree): Part | undefined {
-    if (tree.operator === null || tree.operator === OVERLAY_OPERATOR) return undefined;
-    const [first] = tree.children;
-    const isCandidate = this.isRadical(first) && !isSingleStroke(first) && first.strokeIndices[0] === 0;
-    return isCandidate ? first : undefined;
-  }
-
-  private findInCompound(tree: ComponentTree): Part | undefined {
+  private findByPosition(tree: ComponentTree): Part | undefined {
     if (tree.operator === OVERLAY_OPERATOR) return undefined;
     const leadingPart = this.findLeadingRadical(tree);
     if (leadingPart) return this.findLargestNested(tree, leadingPart);
-    const trailingPart = tree.children[tree.children.length - 1];
-    if (this.isRadical(trailingPart) && tree.operator !== '⿴') return trailingPart;
-    return this.findOnEdges(this.listEdgeParts({ tree, hiddenSides: [] }));
+
+    const edgeParts = listEdgeParts({ tree, coveredSides: [] });
+    const trailingPart = edgeParts.at(1)?.tree;
+    const isEnclosedStroke = trailingPart && isEnclosure(tree) && isSingleStroke(trailingPart);
+    if (trailingPart && this.builder.isRadical(trailingPart) && !isEnclosedStroke) return trailingPart;
+    return this.findOnEdges(edgeParts);
   }
 
   /** The left, top or outer part. The leftmost of three columns counts, however they are grouped (鸿). */
   private findLeadingRadical(tree: ComponentTree): Part | undefined {
     const [first] = tree.children;
-    if (this.isRadical(first)) return first;
-    if (this.builder.isAtomic(first) || getAxis(tree) === undefined || getAxis(first) !== getAxis(tree))
-      return undefined;
+    if (this.builder.isRadical(first)) return first;
+    const axis = getAxis(tree);
+    if (this.builder.isAtomic(first) || axis === undefined || getAxis(first) !== axis) return undefined;
+
     const part = this.findLeadingRadical(first);
     if (part === undefined || isSingleStroke(part)) return undefined;
-    if (getAxis(tree) === 'horizontal' || HEADING_PARTS.includes(first.component)) return part;
-    const isCharacter = this.sources.standardCharacters.has(first.component);
-    return !isCharacter && HEADING_RADICALS.includes(part.component) ? part : undefined;
+    if (axis === 'horizontal' || HEADING_PARTS.includes(first.component)) return part;
+    return !this.builder.isFamiliar(first) && HEADING_RADICALS.includes(part.component) ? part : undefined;
   }
 
-  /** Where radicals nest at the leading position, the one with the most strokes: 音 in 章, not 立. */
+  /** Where radicals nest at one position, the one with the most strokes: 音 in 章, not 立. */
   private findLargestNested(parent: Part, part: Part): Part {
     return this.builder
       .listAlternatives(parent)
       .map(([first]) => first)
-      .filter((other) => this.isRadical(other) && isUnbroken(other))
+      .filter((other) => this.builder.isRadical(other) && isContiguous(other))
       .filter((other) => part.strokeIndices.every((index) => other.strokeIndices.includes(index)))
       .reduce((largest, other) => (other.sequence.length > largest.sequence.length ? other : largest), part);
   }
@@ -80,30 +70,22 @@ export class RadicalRules {
   /** Searches the parts of the parts, level by level, left before right and top before bottom. */
   private findOnEdges(parents: EdgePart[]): Part | undefined {
     if (parents.length === 0) return undefined;
-    const levels = parents
-      .filter(({ tree }) => !this.builder.isAtomic(tree))
-      .map((parent) => ({ parent: parent.tree, parts: this.listEdgeParts(parent) }));
-    for (const { parent, parts } of levels) {
-      const match = parts.find(({ tree }) => this.isRadical(tree) && !isSingleStroke(tree));
-      if (match) return this.findLargestNested(parent, match.tree);
+    const compounds = parents.filter(({ tree }) => !this.builder.isAtomic(tree));
+    for (const parent of compounds) {
+      const parts = listEdgeParts(parent).map(({ tree }) => tree);
+      const isLeadingExposed = parts.includes(parent.tree.children[0]);
+      const leadingPart = isLeadingExposed ? this.findLeadingRadical(parent.tree) : undefined;
+      const match = [leadingPart ?? [], parts].flat().find((part) => this.isMultiStrokeRadical(part));
+      if (match) return this.findLargestNested(parent.tree, match);
     }
-    return this.findOnEdges(levels.flatMap(({ parts }) => parts));
+    return this.findOnEdges(compounds.flatMap(listEdgeParts));
   }
 
-  /** The children of a part that are not in the middle of the character. */
-  private listEdgeParts({ tree, hiddenSides }: EdgePart): EdgePart[] {
-    const axis = getAxis(tree);
-    if (axis === undefined) {
-      const isOpen = tree.operator !== '⿴' && hiddenSides.length === 0;
-      const children = isEnclosure(tree) ? tree.children.slice(0, isOpen ? 2 : 1) : [];
-      return children.map((child) => ({ tree: child, hiddenSides }));
-    }
-    const [start, end] = axis === 'horizontal' ? ['left', 'right'] : ['top', 'bottom'];
-    return [
-      { child: tree.children[0], outerSide: start, innerSide: end },
-      { child: tree.children[tree.children.length - 1], outerSide: end, innerSide: start },
-    ]
-      .filter(({ outerSide }) => !hiddenSides.includes(outerSide))
-      .map(({ child, innerSide }) => ({ tree: child, hiddenSides: [...hiddenSides, innerSide] }));
+  /** A radical that starts with the first stroke and that no stroke crosses is larger than that stroke: 六, 太. */
+  private findAtFirstStroke(tree: ComponentTree): Part | undefined {
+    if (tree.operator === null || tree.operator === OVERLAY_OPERATOR) return undefined;
+    const [first] = tree.children;
+    if (first.strokeIndices[0] !== 0) return undefined;
+    return this.isMultiStrokeRadical(first) ? first : this.findAtFirstStroke(first);
   }
 }

@@ -3,15 +3,19 @@ import {
   Decomposer,
   type IdsTable,
   type Part,
+  parseIds,
   rebasePart,
   type Split,
 } from '../decomposition';
+import { selectDigits } from '../decomposition/decomposer';
 import { type ComponentForms, getWrittenForm, isDisplayable } from './componentForms';
 import { isSingleStroke, OVERLAY_OPERATOR } from './componentTree';
 import { type RegroupContext, regroupParts } from './regroupParts';
 
 export interface AnalysisSources {
   idsTable: IdsTable;
+  /** The strokes of a character's first operand, where the stroke classes allow a wrong division. */
+  firstOperandIndices: ReadonlyMap<string, readonly number[]>;
   sequences: ReadonlyMap<string, string>;
   /** The main form of each radical, by each of its forms. */
   mainForms: ReadonlyMap<string, string>;
@@ -29,6 +33,10 @@ const SINGLE_STROKE_COST = 1.5;
 /** An overlay is the last resort, and 行 around 圭 wins over the graphical 徍 beside 亍. */
 const OPERATOR_COSTS: Record<string, number> = { [OVERLAY_OPERATOR]: 3, '⿴': -0.7 };
 
+function listIndices(sequence: string): number[] {
+  return Array.from(sequence, (_, index) => index);
+}
+
 /** Builds the tree of components that a teacher would give, from the candidate splits of the IDS data. */
 export class TreeBuilder implements RegroupContext {
   private readonly decomposer: Decomposer;
@@ -39,7 +47,7 @@ export class TreeBuilder implements RegroupContext {
     for (const [component, descriptions] of sources.idsTable) {
       if (!sources.sequences.has(component)) continue;
       for (const ids of descriptions) {
-        if (!this.componentsByIds.has(ids) || this.isFamiliar(component))
+        if (!this.componentsByIds.has(ids) || this.isFamiliar({ component }))
           this.componentsByIds.set(ids, component);
       }
     }
@@ -49,23 +57,27 @@ export class TreeBuilder implements RegroupContext {
   buildCharacterTree(character: string): ComponentTree {
     const sequence = this.sources.sequences.get(character);
     if (sequence === undefined) throw new Error(`character ${character} has no standard sequence`);
-    const strokeIndices = Array.from(sequence, (_, index) => index);
+    const strokeIndices = listIndices(sequence);
     return { ...this.buildTree({ component: character, sequence, strokeIndices }), component: character };
   }
 
   /** The parts of each split of `part` that the IDS data gives, as written forms. */
   listAlternatives(part: Part): Part[][] {
-    return this.decomposer
-      .listSplits(part.component, part.sequence)
-      .map((split) => split.parts.map((child) => this.nameForm(rebasePart(child, part.strokeIndices))));
+    return this.listSplits(part).map((split) =>
+      split.parts.map((child) => this.nameForm(rebasePart(child, part.strokeIndices))),
+    );
   }
 
-  isAtomic({ component }: Part): boolean {
-    return this.sources.mainForms.has(component) || this.sources.singleCharacters.has(component);
+  isRadical({ component }: Pick<Part, 'component'>): boolean {
+    return this.sources.mainForms.has(component);
   }
 
-  isFamiliar(form: string): boolean {
-    return this.sources.mainForms.has(form) || this.sources.standardCharacters.has(form);
+  isAtomic(part: Part): boolean {
+    return this.isRadical(part) || this.sources.singleCharacters.has(part.component);
+  }
+
+  isFamiliar(part: Pick<Part, 'component'>): boolean {
+    return this.isRadical(part) || this.sources.standardCharacters.has(part.component);
   }
 
   joinParts(operator: string, children: ComponentTree[]): ComponentTree {
@@ -84,6 +96,20 @@ export class TreeBuilder implements RegroupContext {
     });
   }
 
+  private listSplits({ component, sequence }: Part): readonly Split[] {
+    const firstIndices = this.sources.firstOperandIndices.get(component);
+    const expression = firstIndices && parseIds(this.sources.idsTable.get(component)?.[0] ?? '');
+    if (!expression || sequence !== this.sources.sequences.get(component))
+      return this.decomposer.listSplits(component, sequence);
+    const parts = expression.operands.map((operand, operandIndex) => {
+      const strokeIndices = listIndices(sequence).filter(
+        (index) => firstIndices.includes(index) === (operandIndex === 0),
+      );
+      return { component: operand, sequence: selectDigits(sequence, strokeIndices), strokeIndices };
+    });
+    return [{ operator: expression.operator, parts, cost: 0 }];
+  }
+
   private nameForm(part: Part): Part {
     return { ...part, component: getWrittenForm(this.sources.componentForms, part) };
   }
@@ -91,7 +117,7 @@ export class TreeBuilder implements RegroupContext {
   private calculatePartCost(part: Part): number {
     if (isSingleStroke(part)) return SINGLE_STROKE_COST;
     const { component } = this.nameForm(part);
-    if (this.isFamiliar(component)) return 0;
+    if (this.isFamiliar({ component })) return 0;
     return isDisplayable(component) ? RARE_PART_COST : UNDISPLAYABLE_PART_COST;
   }
 
@@ -101,8 +127,7 @@ export class TreeBuilder implements RegroupContext {
   }
 
   private buildTree(part: Part): ComponentTree {
-    const split = this.decomposer
-      .listSplits(part.component, part.sequence)
+    const split = this.listSplits(part)
       .toSorted((first, second) => this.calculateSplitCost(first) - this.calculateSplitCost(second))
       .at(0);
     const children = split?.parts.map((child) => this.buildTree(rebasePart(child, part.strokeIndices))) ?? [];
