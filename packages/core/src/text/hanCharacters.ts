@@ -14,7 +14,7 @@ const EQUIVALENT_IDEOGRAPHS =
   '亻刂巳幺忄扌攵民氵灬犭礻纟艹虎衤西见角讠贝车辶阝钅長镸长门阝青韦页风飞食饣马骨鬼鱼鸟卤麦黄黾斉齐歯齿竜龙龜亀';
 
 /** Maps compatibility ideographs and radical code points to unified ideographs. */
-function normalizeHanText(text: string): string {
+export function normalizeHanText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')

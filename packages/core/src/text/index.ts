@@ -1,2 +1,2 @@
 export { countCharacters } from './countCharacters';
-export { extractHanCharacters, extractHanRuns, isHanCharacter } from './hanCharacters';
+export { extractHanCharacters, extractHanRuns, isHanCharacter, normalizeHanText } from './hanCharacters';

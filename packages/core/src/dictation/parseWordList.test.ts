@@ -1,0 +1,79 @@
+import { describe, expect, it } from 'vitest';
+import { MAX_MESSAGE_LENGTH, parseWordList } from './parseWordList';
+
+function findWords(message) {
+  return parseWordList(message)
+    .words.map((word) => word.text)
+    .join(' ');
+}
+
+function createMessage(wordCount) {
+  return Array.from({ length: wordCount }, (_, index) => `山${String.fromCodePoint(0x6c00 + index)}`).join(
+    '、',
+  );
+}
+
+describe('parseWordList', () => {
+  it.each([
+    ['mixed separators', '1.看见 2.哪里，那边、头顶；眼睛'],
+    ['line breaks and full-width spaces', '看见\r\n哪里\u3000那边\n\n 头顶\t眼睛。'],
+    ['circled numbers', '①看见②哪里⑶那边㈣头顶㊄眼睛'],
+    ['digits alone', '1看见2哪里3那边4头顶5眼睛'],
+    ['bracketed numerals', '（一）看见 哪里\n（二）那边 头顶\n(十一) 眼睛'],
+    ['counting numerals', '一、看见 哪里\n二、那边 三、头顶、眼睛'],
+    ['pinyin in brackets', '看见（kàn jiàn）哪里(nǎlǐ) 那边【na4 bian1】头(tóu)顶(dǐng) 眼睛 [yǎn jing]'],
+    ['pinyin without brackets', '看见：kàn jiàn 哪里 nǎ lǐ\nnà biān 那边 头顶 眼睛'],
+    ['emoji', '🌹看见👨‍👩‍👧哪里1️⃣那边㊗️头顶🈶眼睛[玫瑰][抱拳]'],
+    ['invisible and compatibility characters', '\uFEFF看\u200B⻅ 哪⾥ 那边 头顶 眼睛'],
+    [
+      'a greeting and instructions',
+      '@所有人 各位家长，晚上好！今晚听写第1课《小蝌蚪找妈妈》的词语：\n看见、哪里、那边、头顶、眼睛\n每个写2遍，请家长签字，谢谢',
+    ],
+    ['headings', '【语文作业】3月5日\n一、听写词语\n第一课 看见 哪里\n词语：那边 头顶 眼睛\n谢谢！'],
+  ])('finds the words among %s', (_, message) => {
+    expect(findWords(message)).toBe('看见 哪里 那边 头顶 眼睛');
+  });
+
+  it.each([
+    '一、二、三、上',
+    '十、木、禾',
+    '一、天、人',
+    '老师、家长、作业、谢谢、听写、请问、同学们',
+    '中华人民共和国、欲穷千里目',
+  ])('keeps every word of %s', (message) => {
+    expect(findWords(message)).toBe(message.replaceAll('、', ' '));
+  });
+
+  it('keeps duplicates in their order', () => {
+    expect(findWords('看见 哪里 看见')).toBe('看见 哪里 看见');
+  });
+
+  it('returns the prose that it left out', () => {
+    expect(parseWordList('大家好！看见[玫瑰]').otherPhrases).toMatchObject([
+      { text: '大家好' },
+      { text: '玫瑰' },
+    ]);
+  });
+
+  it('keeps a word whole around a note on one character', () => {
+    expect(parseWordList('音乐（yuè）家').words).toEqual([
+      { text: '音乐家', pinyinNotes: [{ offset: 2, pinyin: 'yuè' }] },
+    ]);
+  });
+
+  it('finds no words in a message without Han characters', () => {
+    expect(parseWordList('hello 123 🙂')).toEqual({ status: 'ok', words: [], otherPhrases: [] });
+  });
+
+  it('accepts 200 distinct words, however often they repeat', () => {
+    expect(parseWordList(`${createMessage(200)} ${createMessage(5)}`).status).toBe('ok');
+  });
+
+  it('refuses 201 distinct words', () => {
+    expect(parseWordList(createMessage(201))).toEqual({ status: 'tooManyWords', wordCount: 201 });
+  });
+
+  it('refuses a message over the length limit', () => {
+    expect(parseWordList('字'.repeat(MAX_MESSAGE_LENGTH + 1))).toEqual({ status: 'tooLong' });
+  });
+});
