@@ -11,18 +11,20 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Keeps the full height, for content whose length changes. */
+  isTall?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel for a choice or a detail. It is open while it is mounted. */
-export function BottomSheet({ title, onClose, children }: Props): ReactNode {
+export function BottomSheet({ title, isTall, onClose, children }: Props): ReactNode {
   const strings = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose}>
       <Pressable accessible={false} aria-hidden onPress={onClose} style={styles.outside} />
-      <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View aria-modal style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text preset="title" role="heading" style={styles.title}>
             {title}
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: spacing.inset,
     borderTopRightRadius: spacing.inset,
   },
+  tall: { height: '85%' },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.tight, paddingLeft: spacing.inset },
   title: { flex: 1 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.inset, paddingBottom: spacing.inset },

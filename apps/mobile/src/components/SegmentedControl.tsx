@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {option.label}
+                {option.shortLabel ?? option.label}
               </Text>
             </View>
           </Touchable>

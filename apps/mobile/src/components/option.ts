@@ -1,6 +1,8 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown instead of `label`, which a screen reader still says. */
+  shortLabel?: string;
 }
 
 /** The props of a control that selects one of a few options. */

@@ -9,6 +9,7 @@ import { CharacterScreen } from '../screens/CharacterScreen';
 import { CharacterHistoryScreen } from '../screens/CharacterHistoryScreen';
 import { DictationScreen } from '../screens/DictationScreen';
 import { FirstRunScreen } from '../screens/FirstRunScreen';
+import { LessonScreen } from '../screens/LessonScreen';
 import { LevelListsScreen } from '../screens/LevelListsScreen';
 import { PracticeScreen } from '../screens/PracticeScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
@@ -49,6 +50,7 @@ const RootStack = createNativeStackNavigator({
         Character: CharacterScreen,
         Practice: { screen: PracticeScreen, options: WRITING_OPTIONS },
         Dictation: { screen: DictationScreen, options: WRITING_OPTIONS },
+        Lesson: LessonScreen,
         LevelLists: LevelListsScreen,
         TestSetup: TestSetupScreen,
         Test: { screen: TestScreen, options: WRITING_OPTIONS },

@@ -36,6 +36,10 @@ export function CharacterFacts({ character, item }: { character: Character; item
   const speak = useSpeech();
   const reading = item.reading ?? character.pinyin[0];
   const otherReadings = character.pinyin.filter((each) => each !== reading);
+  // Every preschool character is a primary one too, so only the earlier level is named.
+  const tags = character.levels
+    .filter((level) => level !== 'primary' || !character.levels.includes('pre'))
+    .flatMap((level) => levelTags[level] ?? []);
   return (
     <View style={styles.facts}>
       <View style={styles.reading}>
@@ -60,7 +64,9 @@ export function CharacterFacts({ character, item }: { character: Character; item
       <Fact name={strings.strokes} value={String(character.totalStrokes)} />
       <Fact name={strings.structure} value={strings.structures[character.structure]} />
       <View style={styles.tags}>
-        {character.levels.map((level) => levelTags[level] && <Tag key={level} label={levelTags[level]} />)}
+        {tags.map((tag) => (
+          <Tag key={tag} label={tag} />
+        ))}
       </View>
     </View>
   );

@@ -38,7 +38,8 @@ export function updateProfile(profileId: string, changes: Partial<ProfileFields>
   };
 }
 
-export function setCurrentLesson(currentLesson: LessonId): AppThunk {
+/** Null returns to the default: the grade's first lesson, or a level list for a profile without a grade. */
+export function setCurrentLesson(currentLesson: LessonId | null): AppThunk {
   return (dispatch, getState) => dispatch(putProfile({ ...requireActiveProfile(getState()), currentLesson }));
 }
 

@@ -28,13 +28,17 @@ function RadicalPicker({ radicals, onPick }: PickerProps): ReactNode {
   const strokeCounts = [...new Set(radicals.map((radical) => radical.strokeCount))];
 
   function renderKey(radical: Radical, size: number): ReactNode {
-    const label = strings.radicalLabel(listForms(radical));
+    const { attachedForm } = radical;
+    const label = strings.radicalLabel(
+      attachedForm ? `${attachedForm} ${radical.radical}` : listForms(radical),
+    );
+    const otherForms = attachedForm ? radical.radical : radical.forms.join('');
     return (
-      <PickerKey key={radical.radical} label={label} size={size} onPress={() => onPick(radical)}>
-        <Text preset="word">{radical.radical}</Text>
-        {radical.forms.length > 0 && (
+      <PickerKey key={label} label={label} size={size} onPress={() => onPick(radical)}>
+        <Text preset="word">{attachedForm ?? radical.radical}</Text>
+        {otherForms !== '' && (
           <Text preset="small" color="primary" align="center">
-            {radical.forms.join('')}
+            {otherForms}
           </Text>
         )}
       </PickerKey>

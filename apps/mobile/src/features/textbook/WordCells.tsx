@@ -1,0 +1,37 @@
+import type { Word } from '@inkgrid/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { CharacterCell } from '../lists/CharacterCell';
+import { listWordItems } from './lessons';
+
+const TILE_SIZE = 52;
+
+/** Words as joined cells, each of which opens its character. */
+export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
+  const navigation = useNavigation();
+  const wordItems = words.map(listWordItems);
+  const items = wordItems.flat();
+  return (
+    <View style={styles.words}>
+      {wordItems.map((word, wordIndex) => (
+        <View key={wordIndex} style={styles.word}>
+          {word.map((item, index) => (
+            <CharacterCell
+              key={index}
+              item={item}
+              size={TILE_SIZE}
+              onPress={() => navigation.navigate('Character', { items, index: items.indexOf(item) })}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.inset, rowGap: spacing.small },
+  word: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+});
