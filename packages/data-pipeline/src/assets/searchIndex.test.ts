@@ -140,6 +140,10 @@ describe('search by character', () => {
     expect(search('好好学习，天天向上! ok')).toBe('好学习天向上');
   });
 
+  it('finds a character outside the basic plane', () => {
+    expect(search('火𬉼𠳐')).toBe('火𬉼𠳐');
+  });
+
   it('finds compatibility ideographs and radical code points', () => {
     expect(search('\uF9F4\u2F55\u2EE2')).toBe('林火马');
   });
@@ -206,6 +210,11 @@ describe('search by radical', () => {
     });
   });
 
+  it('finds 思 under both 田 and 心', () => {
+    expect(joinCodes(index.searchRadical('田', 4))).toContain('思');
+    expect(joinCodes(index.searchRadical('心', 5))).toContain('思');
+  });
+
   it('narrows by residual count', () => {
     expect(joinCodes(index.searchRadical('水', 5))).toContain('河');
     expect(joinCodes(index.searchRadical('水', 5))).not.toContain('江');
@@ -215,6 +224,7 @@ describe('search by radical', () => {
   it('finds every character through the picker, under its standard and its dictionary radical', () => {
     const foundKeys = index
       .listRadicals()
+      .filter(({ attachedForm }) => !attachedForm)
       .flatMap(({ radical }) =>
         index
           .listResidualCounts(radical)
