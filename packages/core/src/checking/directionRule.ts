@@ -1,4 +1,11 @@
-import { BOX_SIZE, getDistance, getPolylineLength, resamplePolyline, trimPolylineStart } from '../geometry';
+import {
+  BOX_SIZE,
+  getDistance,
+  getPolylineLength,
+  resamplePolyline,
+  trimPolylineStart,
+  type Point,
+} from '../geometry';
 import { SAMPLE_COUNT, type StrokeShape } from './strokeShape';
 
 /** The specification's cosine of 0.7, as a shortfall from 1 so that a grid's tolerance can scale it. */
@@ -8,12 +15,23 @@ const DIRECTION_SPAN = 10;
 /** Writers divide a stroke differently among its segments, so a direction may match this many samples away. */
 const MATCH_WINDOW = 12;
 const DIRECTION_COUNT = SAMPLE_COUNT - DIRECTION_SPAN;
-
 /** The brush entry (顿笔), which a finger omits, is this fraction of a stroke, up to `MAX_ENTRY_LENGTH`. */
 const ENTRY_FRACTION = 0.15;
 const MAX_ENTRY_LENGTH = 0.07 * BOX_SIZE;
+/** A resting finger reports points that wander within this distance, and add length but no direction. */
+const REST_RADIUS = 0.0075 * BOX_SIZE;
 
-function getUnitDirections({ points }: StrokeShape): { xs: number[]; ys: number[] } {
+function removeRests(points: readonly Point[]): Point[] {
+  const keptPoints = [points[0]];
+  for (let index = 1; index < points.length; index++) {
+    const hasMoved = getDistance(keptPoints[keptPoints.length - 1], points[index]) > REST_RADIUS;
+    if (hasMoved || index === points.length - 1) keptPoints.push(points[index]);
+  }
+  return keptPoints;
+}
+
+function getUnitDirections(shape: StrokeShape): { xs: number[]; ys: number[] } {
+  const points = removeRests(shape.points);
   const entryLength = Math.min(MAX_ENTRY_LENGTH, ENTRY_FRACTION * getPolylineLength(points));
   const samples = resamplePolyline(trimPolylineStart(points, entryLength), SAMPLE_COUNT);
   const xs: number[] = [];

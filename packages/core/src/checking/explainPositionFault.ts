@@ -5,7 +5,7 @@ import { LAST_SAMPLE } from './strokeShape';
 import { createRejection, type Rejection, type RejectionDetail } from './verdict';
 
 /** An end that is off is described as a length when the length differs by this fraction of the model's... */
-const MIN_LENGTH_DEVIATION = 0.2;
+const MIN_LENGTH_DEVIATION = 0.25;
 /** ...and the difference accounts for this fraction of the end's error. */
 const MIN_EXPLAINED_FRACTION = 0.75;
 

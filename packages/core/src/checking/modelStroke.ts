@@ -32,7 +32,7 @@ export interface ModelStroke extends StrokeShape {
   isPlain: boolean;
 }
 
-function isBrushEntry({ heading, length }: Segment, index: number): boolean {
+export function isBrushEntry({ heading, length }: Segment, index: number): boolean {
   return index === 0 && heading > MAX_HORIZONTAL_TILT && length < MAX_BRUSHWORK_LENGTH;
 }
 

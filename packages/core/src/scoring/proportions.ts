@@ -1,9 +1,11 @@
 import type { CharacterAnalysis, Component } from '../data';
-import { getBoundingBox } from '../geometry';
+import { BOX_SIZE, getBoundingBox } from '../geometry';
 import type { ModelStrokes, Polylines } from './writtenCharacter';
 
 /** Components whose shares are within this ratio look equal. */
 const MAX_EQUAL_RATIO = 1.25;
+/** The median of a lone stroke, such as the right side of 引, has no width, but the stroke takes up room. */
+const MIN_SPAN_SIZE = 0.12 * BOX_SIZE;
 
 export type Layout = Pick<CharacterAnalysis, 'structure' | 'components'>;
 
@@ -38,7 +40,7 @@ export function measureSpans(polylines: Polylines, components: readonly Componen
   const spans = components.map(({ strokeIndices }) => {
     const box = getBoundingBox(strokeIndices.flatMap((index) => polylines[index]));
     const [start, end] = axis === 'horizontal' ? [box.left, box.right] : [box.top, box.bottom];
-    return { center: (start + end) / 2, size: end - start };
+    return { center: (start + end) / 2, size: Math.max(MIN_SPAN_SIZE, end - start) };
   });
   const totalSize = spans.reduce((sum, span) => sum + span.size, 0);
   return spans.map((span) => ({ ...span, share: span.size / totalSize }));

@@ -1,7 +1,6 @@
 import { BOX_SIZE, findCrossing, getDistance, getDistanceToPolyline, type Point } from '../../geometry';
 import type { CheckInput } from '../checkInput';
 import type { Comparison } from '../comparison';
-import { MAX_ENDPOINT_DISTANCE } from '../positionRules';
 import { createRejection, type Rejection, type StrokeRelation } from '../verdict';
 import { getOwnInk } from './ownInk';
 
@@ -11,9 +10,10 @@ const MAX_TOUCH_GAP = 0.06 * BOX_SIZE;
 const MAX_HIDDEN_OVERHANG = 0.025 * BOX_SIZE;
 /** Ink that sticks out by this length does so deliberately (出头). */
 const MIN_DELIBERATE_OVERHANG = 0.08 * BOX_SIZE;
-/** A model that sticks out by this length leaves room for a writer's error. */
-const MIN_REQUIRED_OVERHANG = 0.12 * BOX_SIZE;
-const MIN_DELIBERATE_GAP = 0.15 * BOX_SIZE;
+/** An overhang or a gap of this length is more than an omitted brush entry and a finger's error explain. */
+const MIN_CLEAR_DISTANCE = 0.12 * BOX_SIZE;
+/** The fraction of a long overhang that the ink must keep. */
+const MIN_KEPT_FRACTION = 0.4;
 /** A junction this near an end of the other stroke is a corner, where overhang is a matter of style. */
 const MIN_JUNCTION_INSET = 0.1 * BOX_SIZE;
 
@@ -36,23 +36,19 @@ function isInterior(point: Point, other: Polyline): boolean {
   return [other[0], other[other.length - 1]].every((end) => getDistance(point, end) >= MIN_JUNCTION_INSET);
 }
 
-/** The model sticks out by `modelOverhang`, and the ink barely does. */
-function judgeCrossing(modelOverhang: number, overhang: number, ownOverhang: number): StrokeRelation | null {
-  const isAtOtherStroke = Math.min(overhang, ownOverhang) > -MIN_JUNCTION_INSET;
-  const minOwnOverhang = Math.max(MAX_HIDDEN_OVERHANG, modelOverhang - MAX_ENDPOINT_DISTANCE);
-  return isAtOtherStroke &&
-    Math.max(overhang, ownOverhang) < modelOverhang / 2 &&
-    ownOverhang < minOwnOverhang
+/** The model sticks out by `modelOverhang`, and the ink ends at the other stroke or barely beyond it. */
+function judgeCrossing(modelOverhang: number, overhangs: readonly number[]): StrokeRelation | null {
+  const minKeptOverhang = Math.min(MIN_KEPT_FRACTION * modelOverhang, modelOverhang - MIN_CLEAR_DISTANCE);
+  const limit = Math.max(MAX_HIDDEN_OVERHANG, minKeptOverhang);
+  return overhangs.every((overhang) => overhang > -MIN_JUNCTION_INSET && overhang < limit)
     ? 'mustCross'
     : null;
 }
 
 /** The model ends on the other stroke, and the ink runs through it or ends far from it. */
-function judgeTouching(overhang: number, ownOverhang: number): StrokeRelation | null {
+function judgeTouching([overhang, ownOverhang]: readonly number[]): StrokeRelation | null {
   if (overhang >= MAX_TOUCH_GAP && ownOverhang >= MIN_DELIBERATE_OVERHANG) return 'mustNotCross';
-  return Math.abs(overhang) >= MIN_DELIBERATE_OVERHANG && ownOverhang <= -MIN_DELIBERATE_GAP
-    ? 'mustTouch'
-    : null;
+  return Math.abs(overhang) >= MIN_CLEAR_DISTANCE && ownOverhang <= -MIN_CLEAR_DISTANCE ? 'mustTouch' : null;
 }
 
 function findBrokenRelation(
@@ -66,14 +62,11 @@ function findBrokenRelation(
   if (modelDistance > 2 * getDistance(ink[0], model[0])) return null;
   const crossing = findCrossing(model, median);
   if (!isInterior(crossing ?? model[0], median)) return null;
-  const isCrossing = crossing !== null && modelDistance >= MIN_REQUIRED_OVERHANG;
+  const isCrossing = crossing !== null && modelDistance >= MIN_CLEAR_DISTANCE;
   const isTouching = modelDistance <= (crossing ? MAX_HIDDEN_OVERHANG : MAX_TOUCH_GAP);
   if (!isCrossing && !isTouching) return null;
-  const overhang = getOverhang(ink, median);
-  const ownOverhang = getOverhang(ink, getOwnInk(input, otherIndex));
-  return isCrossing
-    ? judgeCrossing(modelDistance, overhang, ownOverhang)
-    : judgeTouching(overhang, ownOverhang);
+  const overhangs = [median, getOwnInk(input, otherIndex)].map((other) => getOverhang(ink, other));
+  return isCrossing ? judgeCrossing(modelDistance, overhangs) : judgeTouching(overhangs);
 }
 
 function checkEnd(input: CheckInput, end: StrokeEnd): Rejection | null {
