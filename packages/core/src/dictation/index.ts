@@ -6,3 +6,13 @@ export {
   type ParsedWordList,
   parseWordList,
 } from './parseWordList';
+export { chooseTestItems } from './chooseTestItems';
+export { loadPrompt, type Prompt } from './loadPrompt';
+export {
+  createItemQuestions,
+  createWordQuestions,
+  listWordItems,
+  type Question,
+  removeRepeatedItems,
+} from './questions';
+export type { Slot } from './slots';

@@ -1,2 +1,2 @@
 export { parsePinyinQuery, slicePinyinQuery, type PinyinQuery } from './parsePinyinQuery';
-export { convertToToneMark, parseReading, type Syllable } from './tones';
+export { convertToToneMark, NEUTRAL_TONE, parseReading, type Syllable } from './tones';

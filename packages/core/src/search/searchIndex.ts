@@ -1,7 +1,9 @@
+import { parsePinyinQuery } from '../pinyin';
 import { extractHanCharacters } from '../text';
 import { isQueryTooLong, QueryTooLongError } from './queryLimit';
 import { searchLatinText } from './searchLatinText';
 import { createPinyinTables } from './pinyinTables';
+import { findWords } from './searchPinyin';
 import type { Postings, PostingsByCount, Radical, SearchTables } from './searchTables';
 
 export interface SearchResult {
@@ -18,6 +20,8 @@ export interface SearchIndex {
    * Throws `QueryTooLongError` when `isQueryTooLong(query)`.
    */
   searchText(query: string): SearchResult[];
+  /** The characters of each word that is spelled as `pinyin`, in any tones. */
+  searchWords(pinyin: string): SearchResult[][];
   searchStrokeCount(count: number): SearchResult[];
   /** The counts that have results, ascending. */
   listStrokeCounts(): number[];
@@ -76,6 +80,7 @@ export function createSearchIndex(tables: SearchTables): SearchIndex {
           : getResults(searchLatinText(pinyinTables, englishWords, query)),
       );
     },
+    searchWords: (pinyin) => findWords(pinyinTables, parsePinyinQuery(pinyin)).map(getResults),
     searchStrokeCount: (count) => byStrokeCount.get(count)?.slice() ?? [],
     listStrokeCounts: () => [...byStrokeCount.keys()],
     listRadicals: () => tables.radicals,
