@@ -1,1 +1,2 @@
-export {};
+export { createSheetFont } from './createSheetFont';
+export { createSheetPdf } from './createSheetPdf';
