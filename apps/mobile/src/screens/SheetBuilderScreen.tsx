@@ -1,12 +1,118 @@
-import type { ListItem, Word } from '@inkgrid/core';
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Screen } from '../components/Screen';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Save from 'lucide-react-native/icons/save';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button, ButtonRow } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { createOptions } from '../components/option';
+import { Screen, ScrollColumn } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { useAppSelector } from '../features/appState/hooks';
+import { useSettings } from '../features/settings/useSettings';
+import { DiscardGuard } from '../features/sheets/DiscardGuard';
+import { ReadingPicker } from '../features/sheets/ReadingPicker';
+import {
+  createDraft,
+  findTextFault,
+  isTitleTooLong,
+  type SheetDraft,
+  type SheetSource,
+} from '../features/sheets/sheetDraft';
+import { SheetOptionsForm } from '../features/sheets/SheetOptionsForm';
+import { selectSheet } from '../features/sheets/sheetsSlice';
+import { SheetTextField } from '../features/sheets/SheetTextField';
+import { SheetTitleField } from '../features/sheets/SheetTitleField';
+import { useSheetSaving } from '../features/sheets/useSheetSaving';
+import { sheetStrings } from '../locales/sheets';
+import { useStrings } from '../locales/stringTable';
+import { useServices } from '../services/ServicesContext';
 
-export function SheetBuilderScreen(
-  _props: StaticScreenProps<
-    { prefill: { title: string; items?: readonly ListItem[]; words?: readonly Word[] } } | undefined
-  >,
-): ReactNode {
-  return <Screen title="SheetBuilder">{null}</Screen>;
+type Props = StaticScreenProps<{ prefill?: SheetSource; sheetId?: string } | undefined>;
+
+export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} } }: Props): ReactNode {
+  const strings = useStrings(sheetStrings);
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const { idGenerator } = useServices();
+  const openedSheet = useAppSelector((state) => (sheetId ? selectSheet(state, sheetId) : undefined));
+  const [initialDraft] = useState(
+    () => openedSheet ?? createDraft(idGenerator.createUuid(), settings, prefill),
+  );
+  const [draft, setDraft] = useState<SheetDraft>(initialDraft);
+  /** Changing it remounts the form, which then shows the draft's text from the top. */
+  const [formKey, setFormKey] = useState(0);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { isSaved, save } = useSheetSaving(draft);
+
+  const textFault = findTextFault(draft);
+  const isEmpty = textFault?.type === 'empty';
+  const isEdited = draft !== initialDraft && draft.text.trim() !== '';
+
+  function submitDraft(action: () => void): void {
+    setHasSubmitted(true);
+    Keyboard.dismiss();
+    // Remounting the form scrolls it back to the fields, where the error is.
+    if (textFault || isTitleTooLong(draft.title)) setFormKey(formKey + 1);
+    else action();
+  }
+
+  return (
+    <Screen
+      title={strings.builderTitle}
+      trailing={
+        !sheetId && (
+          <IconButton
+            label={strings.savedSheets}
+            icon={FolderOpen}
+            onPress={() => navigation.navigate('SavedSheets')}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={isSaved ? Check : Save}
+            label={isSaved ? strings.saved : strings.saveSheet}
+            isDisabled={isSaved}
+            onPress={() => submitDraft(save)}
+          />
+          <Button
+            icon={Eye}
+            label={strings.preview}
+            onPress={() => submitDraft(() => navigation.navigate('SheetPreview', { draft }))}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollColumn key={formKey}>
+        <SegmentedControl
+          label={strings.kind}
+          options={createOptions(strings.kinds)}
+          value={draft.kind}
+          onChange={(kind) => setDraft({ ...draft, kind })}
+        />
+        <SheetTitleField
+          title={draft.title}
+          kind={draft.kind}
+          onChange={(title) => setDraft({ ...draft, title })}
+        />
+        <SheetTextField
+          draft={draft}
+          fault={isEmpty && !hasSubmitted ? null : textFault}
+          onType={setDraft}
+          onRewrite={(rewrittenDraft) => {
+            setDraft(rewrittenDraft);
+            setFormKey(formKey + 1);
+          }}
+        />
+        {!textFault && <ReadingPicker draft={draft} onChange={setDraft} />}
+        <SheetOptionsForm options={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />
+      </ScrollColumn>
+      <DiscardGuard hasUnsavedWork={isEdited && !isSaved} />
+    </Screen>
+  );
 }

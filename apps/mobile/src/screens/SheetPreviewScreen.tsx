@@ -1,6 +1,62 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { ResourceView } from '../components/Resource';
 import { Screen } from '../components/Screen';
+import { StateView } from '../components/StateView';
+import { ExportActions } from '../features/sheets/ExportActions';
+import type { SheetDraft } from '../features/sheets/sheetDraft';
+import { SheetPages } from '../features/sheets/SheetPages';
+import { useSheetLayout } from '../features/sheets/useSheetLayout';
+import { useSheetSaving } from '../features/sheets/useSheetSaving';
+import { sheetStrings } from '../locales/sheets';
+import { useStrings } from '../locales/stringTable';
+import { spacing } from '../theme/tokens';
 
-export function SheetPreviewScreen(): ReactNode {
-  return <Screen title="SheetPreview">{null}</Screen>;
+export function SheetPreviewScreen({ route }: StaticScreenProps<{ draft: SheetDraft }>): ReactNode {
+  const { draft } = route.params;
+  const strings = useStrings(sheetStrings);
+  const navigation = useNavigation();
+  const resource = useSheetLayout(draft);
+  const { isSaved, save } = useSheetSaving(draft);
+  return (
+    <Screen
+      title={strings.preview}
+      trailing={
+        <View style={styles.saveButton}>
+          <Button
+            variant="link"
+            label={isSaved ? strings.saved : strings.saveSheet}
+            isDisabled={isSaved}
+            onPress={save}
+          />
+        </View>
+      }
+      footer={
+        resource.status === 'ready' &&
+        resource.value.pages.length > 0 && <ExportActions layout={resource.value} />
+      }
+    >
+      <ResourceView resource={resource}>
+        {(layout) =>
+          layout.pages.length > 0 ? (
+            <SheetPages layout={layout} />
+          ) : (
+            <StateView
+              icon={FileX}
+              title={strings.noPagesTitle}
+              message={strings.noPagesMessage}
+              action={{ label: strings.keepEditing, onPress: () => navigation.goBack() }}
+            />
+          )
+        }
+      </ResourceView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  saveButton: { flexShrink: 1, paddingRight: spacing.medium },
+});

@@ -1,3 +1,4 @@
+import { MAX_TRACE_ROW_COUNT } from '@inkgrid/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { gridSchema, idSchema, readingSchema, timestampSchema, titleSchema } from '../../store/fieldSchemas';
@@ -8,7 +9,6 @@ import { requireActiveProfile, selectActiveProfileId } from '../profiles/profile
 
 /** In UTF-16 units. */
 export const MAX_SHEET_TEXT_LENGTH = 10_000;
-const MAX_TRACE_ROW_COUNT = 8;
 
 const savedSheetSchema = z.object({
   id: idSchema,

@@ -1,0 +1,97 @@
+import {
+  extractHanCharacters,
+  findSheetTextFault,
+  moveReadingOverrides,
+  truncateSheetText,
+  type ListItem,
+  type SheetTextFault,
+  type Word,
+} from '@inkgrid/core';
+import { MAX_TITLE_LENGTH } from '../../store/fieldSchemas';
+import type { Settings } from '../settings/settingsSlice';
+import { MAX_SHEET_TEXT_LENGTH, type SheetFields } from './sheetsSlice';
+
+/** A sheet being edited. It has its id from the start, so that saving it twice replaces it. */
+export type SheetDraft = SheetFields & { id: string };
+
+/** A list that fills a sheet: a lesson, the favourites, an own list or a test's failures. */
+export interface SheetSource {
+  title: string;
+  items?: readonly ListItem[];
+  words?: readonly Word[];
+}
+
+export type TextFault = SheetTextFault | { type: 'textTooLong' };
+
+export function createDraft(id: string, { grid, leftHanded }: Settings, source?: SheetSource): SheetDraft {
+  const draft: SheetDraft = {
+    id,
+    title: '',
+    kind: source?.words ? 'words' : 'tracing',
+    text: '',
+    readings: [],
+    grid,
+    traceRows: 1,
+    modelStyle: 'faint',
+    showPinyin: true,
+    cellSize: 'standard',
+    leftHanded,
+    includeAnswers: false,
+  };
+  return source ? appendSource(draft, source) : draft;
+}
+
+/** An item as a word of its own, or on a `words` sheet as the word that it is taught in. */
+function convertItem(
+  { code, reading, word }: ListItem,
+  kind: SheetDraft['kind'],
+): { text: string; pinyin: readonly (string | null)[] } {
+  if (word && kind === 'words') return word;
+  const readingInWord = word?.pinyin[Array.from(word.text).indexOf(code)];
+  return { text: code, pinyin: [reading ?? readingInWord ?? null] };
+}
+
+/** Adds the source's entries after the draft's text, with the readings that the source teaches. */
+export function appendSource(draft: SheetDraft, source: SheetSource): SheetDraft {
+  const itemWords = (source.items ?? []).map((item) => convertItem(item, draft.kind));
+  // Two characters of a list are often taught in the same word.
+  const distinctItemWords = [...new Map(itemWords.map((word) => [word.text, word])).values()];
+  const words = source.words ?? (draft.kind === 'words' ? distinctItemWords : itemWords);
+  return {
+    ...draft,
+    title: draft.title || source.title,
+    text: [draft.text.trimEnd(), ...words.map(({ text }) => text)].join(' ').trimStart(),
+    readings: [...draft.readings, ...words.flatMap(({ pinyin }) => pinyin.map((reading) => reading || null))],
+  };
+}
+
+export function replaceText(draft: SheetDraft, text: string): SheetDraft {
+  return { ...draft, text, readings: moveReadingOverrides(draft.readings, draft.text, text) };
+}
+
+export function truncateDraft(draft: SheetDraft): SheetDraft {
+  return replaceText(draft, truncateSheetText(draft.text, draft.kind));
+}
+
+export function replaceReading(draft: SheetDraft, characterIndex: number, reading: string): SheetDraft {
+  const readings = extractHanCharacters(draft.text).map((_, index) =>
+    index === characterIndex ? reading : (draft.readings[index] ?? null),
+  );
+  return { ...draft, readings };
+}
+
+export function findTextFault({ text, kind }: SheetDraft): TextFault | null {
+  return text.length > MAX_SHEET_TEXT_LENGTH ? { type: 'textTooLong' } : findSheetTextFault(text, kind);
+}
+
+export function isTitleTooLong(title: string): boolean {
+  return title.length > MAX_TITLE_LENGTH;
+}
+
+/** Whether `other` has all the content and options of `draft`. */
+export function isSameSheet(draft: SheetDraft, other: SheetDraft | undefined): boolean {
+  const fieldNames = Object.keys(draft) as (keyof SheetDraft)[];
+  const serialize = (sheet: SheetDraft): string =>
+    JSON.stringify(fieldNames.map((name) => (name === 'title' ? sheet.title.trim() : sheet[name])));
+  return other !== undefined && serialize(draft) === serialize(other);
+}
