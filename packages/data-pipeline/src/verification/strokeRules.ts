@@ -7,7 +7,9 @@ import {
   STROKE_KINDS,
   type StrokeClass,
 } from '@inkgrid/core';
-import { createCanvas, Path2D } from '@napi-rs/canvas';
+import { Path2D } from '@napi-rs/canvas';
+
+import { isInsideOutline, isNearOutline } from './outlineHitTest';
 
 /** A median may leave its outline by about 1% of the box, which is 3 px on a 240 px grid. */
 const MEDIAN_TOLERANCE = 12;
@@ -25,15 +27,11 @@ const CHORD_ANGLE_RANGES: Record<StrokeClass, readonly [min: number, max: number
   5: [-30, 145],
 };
 
-const hitTestContext = createCanvas(BOX_SIZE, BOX_SIZE).getContext('2d');
-hitTestContext.lineWidth = 2 * MEDIAN_TOLERANCE;
-hitTestContext.lineJoin = 'round';
-
 export function isMedianInsideOutline({ median, outlinePath }: Stroke): boolean {
   const outline = new Path2D(outlinePath);
   const sampleCount = Math.ceil(getPolylineLength(median) / MEDIAN_SAMPLE_SPACING) + 2;
   return resamplePolyline(median, sampleCount).every(
-    ([x, y]) => hitTestContext.isPointInPath(outline, x, y) || hitTestContext.isPointInStroke(outline, x, y),
+    (point) => isInsideOutline(outline, point) || isNearOutline(outline, point, MEDIAN_TOLERANCE),
   );
 }
 
@@ -47,7 +45,7 @@ function getChordAngle(median: readonly Point[]): number {
 export function isMedianAlongClass({ median, kind }: Stroke): boolean {
   const [minAngle, maxAngle] = CHORD_ANGLE_RANGES[STROKE_KINDS[kind].strokeClass];
   const angle = getChordAngle(median);
-  return angle >= minAngle && angle <= maxAngle;
+  return getPolylineLength(median) > 0 && angle >= minAngle && angle <= maxAngle;
 }
 
 export function isInsideBox({ median, outlinePath }: Stroke): boolean {
