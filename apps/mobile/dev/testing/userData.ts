@@ -1,22 +1,31 @@
 import { selectFavorites } from '../../src/features/favorites/favoritesSlice';
-import { loadAttempt, loadCharacterAttempts } from '../../src/features/history/historyQueries';
+import { decodeAttempt } from '../../src/features/history/attempt';
+import { findLastLogPageIndex, readLogPage } from '../../src/features/history/attemptLog';
+import { loadCharacterAttempts } from '../../src/features/history/historyQueries';
 import {
   selectAverageScore,
   selectCharacterTotals,
   selectCompletedCount,
   selectDailyCounts,
 } from '../../src/features/history/historySelectors';
-import { selectProfiles } from '../../src/features/profiles/profilesSlice';
+import { selectActiveHistoryId, selectProfiles } from '../../src/features/profiles/profilesSlice';
 import { switchProfile } from '../../src/features/profiles/profileThunks';
 import { selectSettings } from '../../src/features/settings/settingsSlice';
 import { selectSheets } from '../../src/features/sheets/sheetsSlice';
 import { selectPastTests, selectRunningTest } from '../../src/features/tests/testsSlice';
 import { selectWordLists } from '../../src/features/wordLists/wordListsSlice';
 
-async function readAllAttempts(app) {
-  const attempts = [];
-  for (let attempt; (attempt = await app.dispatch(loadAttempt(attempts.length + 1)));) attempts.push(attempt);
-  return attempts;
+/** Reads every stored log page, so that a record which the totals miss is still found. */
+function readAllAttempts(app) {
+  return app.dispatch(async (_dispatch, getState, { storage }) => {
+    const historyId = selectActiveHistoryId(getState());
+    const attempts = [];
+    const lastPageIndex = await findLastLogPageIndex(storage, historyId);
+    for (let pageIndex = 0; pageIndex <= lastPageIndex; pageIndex++) {
+      attempts.push(...((await readLogPage(storage, historyId, pageIndex)).data ?? []).map(decodeAttempt));
+    }
+    return attempts;
+  });
 }
 
 async function readCharacterData(
@@ -35,6 +44,7 @@ async function readCharacterData(
 
 /** All that the screens can show of the active profile, read through the selectors and queries. */
 export async function readProfileData(app) {
+  await app.flush();
   const characterTotals = Object.values(app.select(selectCharacterTotals));
   return {
     settings: app.select(selectSettings),

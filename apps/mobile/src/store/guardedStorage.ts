@@ -3,7 +3,7 @@ import type { ValueParser } from './storedValue';
 import { createWriteQueue } from './writeQueue';
 
 export const READ_TIMEOUT_MS = 3000;
-/** Listing takes longer than a read, because there is a key for each attempt. */
+/** Listing thousands of keys takes longer than reading one. */
 const LIST_TIMEOUT_MS = 10_000;
 const REMOVAL_BATCH_SIZE = 64;
 

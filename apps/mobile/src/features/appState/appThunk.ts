@@ -3,6 +3,7 @@ import type { AppServices } from '../../services/appServices';
 import type { GuardedStorage } from '../../store/guardedStorage';
 import type { TableStorage } from '../../store/tableStorage';
 import type { TaskQueue } from '../../store/taskQueue';
+import type { AttemptRecord } from '../history/attempt';
 import type { RootState } from './rootReducer';
 
 export type StoreServices = Pick<
@@ -21,8 +22,8 @@ export interface ThunkContext extends StoreServices {
   runHistoryTask: TaskQueue;
   /** Serialises the long operations on whole profiles: removal, backup and restore. */
   runMaintenanceTask: TaskQueue;
-  /** The histories whose interrupted updates have been finished since launch. */
-  recoveredHistoryIds: Set<string>;
+  /** The records of the page that the next attempt extends, by the id of each open history. */
+  lastLogPages: Map<string, readonly AttemptRecord[]>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

@@ -18,7 +18,7 @@ import { PERSISTED_TABLES, rootReducer, type RootState } from './rootReducer';
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 
 export interface AppStore {
-  store: Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch } & Store<RootState>;
+  store: { dispatch: AppDispatch } & Store<RootState>;
   /**
    * Resolves once the profiles and the active profile's settings and progress are in the state, and never
    * rejects. The tables that grow with use load right after, so that launch time does not depend on them.
@@ -47,7 +47,7 @@ export function createAppStore(services: StoreServices): AppStore {
     },
     runHistoryTask: createTaskQueue(),
     runMaintenanceTask: createTaskQueue(),
-    recoveredHistoryIds: new Set(),
+    lastLogPages: new Map(),
   };
   const store: AppStore['store'] = configureStore({
     reducer: persistTables(rootReducer, tableStorage, PERSISTED_TABLES, DEVICE_LAUNCH_TABLES),

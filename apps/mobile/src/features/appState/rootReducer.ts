@@ -34,7 +34,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 
 /**
  * In write order. A cleanup marker precedes the profile change that it guards. Progress is last, because
- * its `attemptCount` declares that every other table includes those attempts.
+ * its `lastAttemptNumber` declares that every other table includes that attempt.
  */
 export const PERSISTED_TABLES: readonly Table<unknown>[] = [
   cleanupTable,

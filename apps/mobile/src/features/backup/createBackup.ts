@@ -4,7 +4,7 @@ import type { GuardedStorage } from '../../store/guardedStorage';
 import { DEVICE_OWNER_ID } from '../../store/storageKeys';
 import type { Table } from '../../store/table';
 import type { AppThunk } from '../appState/appThunk';
-import { readAttemptRecord } from '../history/attemptLog';
+import { getLastNumberOfPage, getLogPageIndex, readLogPage } from '../history/attemptLog';
 import { selectProgress } from '../history/progressSlice';
 import { getToday } from '../history/today';
 import { loadProfile } from '../profiles/profileLoading';
@@ -21,11 +21,11 @@ import {
   type ProgressListener,
 } from './backupFormat';
 
-const ENTRIES_PER_CHUNK = 200;
+const ENTRIES_PER_CHUNK = 256;
 
 export interface BackupFile {
   uri: string;
-  /** The tables and attempt records that were unreadable in whole or part, and so are not complete in the file. */
+  /** The number of tables and log pages that the file lacks in whole or part, because they were unreadable. */
   skippedCount: number;
 }
 
@@ -45,7 +45,7 @@ function takeSnapshot(profile: Profile): AppThunk<Promise<ProfileSnapshot>> {
     const tables = Object.entries(BACKUP_TABLES) as [BackupTableName, Table<unknown>][];
     return {
       profile,
-      lastAttemptNumber: selectProgress(state, getHistoryId(profile)).attemptCount,
+      lastAttemptNumber: selectProgress(state, getHistoryId(profile)).lastAttemptNumber,
       rowEntries: tables.flatMap(([type, table]) => {
         const rows = table.getRows(state[type], getBackupTableOwnerId(type, profile));
         return Object.values(rows).map((data) => ({ type, data }) as BackupEntry);
@@ -89,29 +89,25 @@ class BackupWriter {
   }
 }
 
-/** Returns the number of unreadable records. */
+/** Returns the number of unreadable log pages. `onCopied` receives the attempt number reached. */
 async function copyAttempts(
   storage: GuardedStorage,
   writer: BackupWriter,
   { profile, lastAttemptNumber }: ProfileSnapshot,
-  onCopied: (attemptCount: number) => void,
+  onCopied: (attemptNumber: number) => void,
 ): Promise<number> {
-  const historyId = getHistoryId(profile);
   let unreadableCount = 0;
-  for (let firstNumber = 1; firstNumber <= lastAttemptNumber; firstNumber += ENTRIES_PER_CHUNK) {
-    const length = Math.min(ENTRIES_PER_CHUNK, lastAttemptNumber - firstNumber + 1);
-    const reads = Array.from({ length }, (_, index) =>
-      readAttemptRecord(storage, historyId, firstNumber + index),
+  for (let pageIndex = 0; pageIndex <= getLogPageIndex(lastAttemptNumber); pageIndex++) {
+    const result = await attributeFailure(
+      'unreadableStorage',
+      readLogPage(storage, getHistoryId(profile), pageIndex),
     );
-    const entries: BackupEntry[] = [];
-    for (const result of await attributeFailure('unreadableStorage', Promise.all(reads))) {
-      if (result.status === 'unreadable') unreadableCount++;
-      if (result.status !== 'ok') continue;
-      const { previousNumbers: _previousNumbers, ...data } = result.data;
-      entries.push({ type: 'attempts', data });
-    }
+    if (result.status === 'unreadable') unreadableCount++;
+    const entries = (result.status === 'ok' ? result.data : [])
+      .filter((record) => record.number <= lastAttemptNumber)
+      .map(({ previousNumbers, ...data }): BackupEntry => ({ type: 'attempts', data }));
     await writer.writeEntries(entries);
-    onCopied(length);
+    onCopied(Math.min(getLastNumberOfPage(pageIndex), lastAttemptNumber));
   }
   return unreadableCount;
 }
@@ -141,10 +137,10 @@ export function createBackup(onProgress: ProgressListener): AppThunk<Promise<Bac
         const { profile, lastAttemptNumber, rowEntries } = snapshot;
         await writer.writeEntries([{ type: 'profile', data: profile, lastAttemptNumber }, ...rowEntries]);
         skippedCount += snapshot.incompleteTableCount;
-        skippedCount += await copyAttempts(storage, writer, snapshot, (attemptCount) => {
-          copiedCount += attemptCount;
-          onProgress(copiedCount / totalCount);
-        });
+        skippedCount += await copyAttempts(storage, writer, snapshot, (attemptNumber) =>
+          onProgress((copiedCount + attemptNumber) / totalCount),
+        );
+        copiedCount += lastAttemptNumber;
       }
       const uri = await writer.close();
       onProgress(1);

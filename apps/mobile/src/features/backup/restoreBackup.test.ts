@@ -10,6 +10,7 @@ import {
 import { recordStorage } from '../../../dev/testing/storageRecorder';
 import { performAction, userActionArbitrary } from '../../../dev/testing/userActions';
 import { expectTotalsToEqualHistory, readProfileData, readUserData } from '../../../dev/testing/userData';
+import { ATTEMPTS_PER_PAGE } from '../history/attemptLog';
 import { selectCompletedCount } from '../history/historySelectors';
 import { selectActiveProfile, selectProfiles } from '../profiles/profilesSlice';
 import { MAX_BACKUP_BYTES } from './backupFormat';
@@ -266,12 +267,12 @@ describe('a backup', () => {
     await expect(app.dispatch(createBackup(ignoreProgress))).rejects.toMatchObject({ reason: 'diskFull' });
   });
 
-  it('counts an unreadable record as skipped and keeps the others', async () => {
+  it('counts an unreadable log page as skipped and keeps the others', async () => {
     const sourceApp = await launchAppWithProfile();
-    for (const code of '火水山') await writeCharacter(sourceApp, code);
+    for (let count = 0; count < ATTEMPTS_PER_PAGE + 2; count++) await writeCharacter(sourceApp, '火');
     await sourceApp.flush();
     await sourceApp.storage.setItem(
-      listProfileKeys(sourceApp.storage).find((key) => key.endsWith('/attempts/2')),
+      listProfileKeys(sourceApp.storage).find((key) => key.endsWith('/attempts/0')),
       '{',
     );
     const app = await launchApp();

@@ -33,7 +33,7 @@ function mergeFavorites(older: Favorite, newer: Favorite): Favorite {
 export const favoritesTable = createTable({
   name: 'favorites',
   rowSchema: favoriteSchema,
-  maxPageLength: 1000,
+  maxPageLength: 4000,
   getRowId: (favorite) => favorite.code,
   mergeRows: mergeFavorites,
 });

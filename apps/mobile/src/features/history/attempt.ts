@@ -11,7 +11,8 @@ import {
   timestampSchema,
 } from '../../store/fieldSchemas';
 
-const MAX_ENCODED_STROKES_LENGTH = 50_000;
+/** Above 64 strokes of the longest ink, and low enough that a page of records stays under 512 KB. */
+const MAX_ENCODED_STROKES_LENGTH = 14_500;
 
 /** The position of a finished attempt in its profile's history, from 1. It locates the attempt's record. */
 export const attemptNumberSchema = z.int().positive();
@@ -44,7 +45,7 @@ export const finishedAttemptSchema = startedAttemptSchema.extend({
 });
 
 export const attemptRecordSchema = finishedAttemptSchema.extend({
-  /** Earlier completed attempts of the same character. There are several, to bridge an unreadable record. */
+  /** The character's `latestNumbers` before this attempt, which link its records into a chain. */
   previousNumbers: z.array(attemptNumberSchema),
 });
 

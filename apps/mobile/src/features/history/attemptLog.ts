@@ -1,27 +1,48 @@
+import { z } from 'zod';
 import type { GuardedStorage, ReadResult } from '../../store/guardedStorage';
 import { getStorageKey, getTablePrefix } from '../../store/storageKeys';
-import { createValueParser } from '../../store/storedValue';
+import { createValueParser, serializeValue } from '../../store/storedValue';
+import type { StorageWrite } from '../../store/tablePages';
 import { attemptRecordSchema, type AttemptRecord } from './attempt';
 
 const LOG_NAME = 'attempts';
-const parseAttemptRecord = createValueParser(attemptRecordSchema);
+/**
+ * A key for each attempt would not scale on iOS, where AsyncStorage rewrites one manifest that holds every key
+ * and every value of up to 1,024 characters.
+ */
+export const ATTEMPTS_PER_PAGE = 32;
 
-/** Each finished attempt has its own key, which is written once. */
-export function getAttemptKey(historyId: string, attemptNumber: number): string {
-  return getStorageKey(historyId, LOG_NAME, attemptNumber);
+const parseAttemptPage = createValueParser(z.array(attemptRecordSchema));
+
+export function getLogPageIndex(attemptNumber: number): number {
+  return Math.floor((attemptNumber - 1) / ATTEMPTS_PER_PAGE);
 }
 
-export function readAttemptRecord(
+export function getLastNumberOfPage(pageIndex: number): number {
+  return (pageIndex + 1) * ATTEMPTS_PER_PAGE;
+}
+
+/** The records of one page, in order. Their numbers may have gaps. */
+export function readLogPage(
   storage: GuardedStorage,
   historyId: string,
-  attemptNumber: number,
-): Promise<ReadResult<AttemptRecord>> {
-  return storage.read(getAttemptKey(historyId, attemptNumber), parseAttemptRecord);
+  pageIndex: number,
+): Promise<ReadResult<AttemptRecord[]>> {
+  return storage.read(getStorageKey(historyId, LOG_NAME, pageIndex), parseAttemptPage);
 }
 
-/** Lists every key in storage, so it serves only when the stored `attemptCount` is unreadable. */
-export async function findLastAttemptNumber(storage: GuardedStorage, historyId: string): Promise<number> {
+export function isOnSamePage(records: readonly AttemptRecord[], attemptNumber: number): boolean {
+  return records.length > 0 && getLogPageIndex(records[0].number) === getLogPageIndex(attemptNumber);
+}
+
+/** `records` must be all the records of one page, and at least one. */
+export function createLogPageWrite(historyId: string, records: readonly AttemptRecord[]): StorageWrite {
+  return [getStorageKey(historyId, LOG_NAME, getLogPageIndex(records[0].number)), serializeValue(records)];
+}
+
+/** -1 when there is no page. It lists every key, so it serves only when the stored progress is unreadable. */
+export async function findLastLogPageIndex(storage: GuardedStorage, historyId: string): Promise<number> {
   const prefix = getTablePrefix(historyId, LOG_NAME);
   const keys = await storage.listKeys(prefix);
-  return keys.reduce((lastNumber, key) => Math.max(lastNumber, Number(key.slice(prefix.length))), 0);
+  return keys.reduce((lastIndex, key) => Math.max(lastIndex, Number(key.slice(prefix.length))), -1);
 }

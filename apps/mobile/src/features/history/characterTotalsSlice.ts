@@ -3,14 +3,16 @@ import { z } from 'zod';
 import { codeSchema, countSchema, scoreSchema } from '../../store/fieldSchemas';
 import { createTable } from '../../store/table';
 import { attemptNumberSchema, isPassingAttempt, isRecallAttempt, type FinishedAttempt } from './attempt';
+import { getLogPageIndex } from './attemptLog';
 
-const LINKED_ATTEMPT_COUNT = 3;
+/** More than one, so that the chain of a character's records continues past an unreadable page. */
+const LINKED_PAGE_COUNT = 3;
 
 /** The totals of one character's completed attempts. */
 const characterTotalsSchema = z.object({
   code: codeSchema,
   firstAttemptNumber: attemptNumberSchema,
-  /** The latest attempts, newest first. Their records link to the earlier ones. */
+  /** The latest attempt on each of the latest log pages that have one, newest first. */
   latestNumbers: z.array(attemptNumberSchema).min(1),
   latestScore: scoreSchema,
   attemptCount: countSchema,
@@ -44,7 +46,7 @@ function sumTotals(older: CharacterTotals, newer: CharacterTotals): CharacterTot
 export const characterTotalsTable = createTable({
   name: 'characterTotals',
   rowSchema: characterTotalsSchema,
-  maxPageLength: 2000,
+  maxPageLength: 4000,
   getRowId: (totals) => totals.code,
   mergeRows: (older, newer) =>
     newer.firstAttemptNumber <= older.firstAttemptNumber ? newer : sumTotals(older, newer),
@@ -70,8 +72,10 @@ export function addAttemptToCharacterTotals(
     ),
   };
   if (!totals) return attemptTotals;
-  const sum = sumTotals(totals, attemptTotals);
-  return { ...sum, latestNumbers: sum.latestNumbers.slice(0, LINKED_ATTEMPT_COUNT) };
+  const pageIndex = getLogPageIndex(attempt.number);
+  const earlierNumbers = totals.latestNumbers.filter((number) => getLogPageIndex(number) < pageIndex);
+  const latestNumbers = [attempt.number, ...earlierNumbers].slice(0, LINKED_PAGE_COUNT);
+  return { ...sumTotals(totals, attemptTotals), latestNumbers };
 }
 
 /** The stroke missed most often, with its commonest reason. Null when no stroke was missed. */

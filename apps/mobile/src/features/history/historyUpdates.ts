@@ -1,5 +1,4 @@
 import { getLocalDay } from '@inkgrid/core';
-import { serializeValue } from '../../store/storedValue';
 import type { AppThunk } from '../appState/appThunk';
 import { applyAttemptToFavorite, favoritesTable } from '../favorites/favoritesSlice';
 import { getHistoryId, type Profile } from '../profiles/profileSchema';
@@ -10,7 +9,14 @@ import {
   type FinishedAttempt,
   type StartedAttempt,
 } from './attempt';
-import { findLastAttemptNumber, getAttemptKey, readAttemptRecord } from './attemptLog';
+import {
+  createLogPageWrite,
+  findLastLogPageIndex,
+  getLastNumberOfPage,
+  getLogPageIndex,
+  isOnSamePage,
+  readLogPage,
+} from './attemptLog';
 import { addAttemptToCharacterTotals, characterTotalsTable } from './characterTotalsSlice';
 import {
   addAttemptToProgress,
@@ -18,6 +24,7 @@ import {
   EMPTY_PROGRESS,
   progressTable,
   selectProgress,
+  type Progress,
 } from './progressSlice';
 import { startedAttemptsTable } from './startedAttemptsSlice';
 
@@ -67,45 +74,51 @@ export function recordAttempt(
   outcome: AttemptOutcome,
   finishedAt: number,
 ): AppThunk<AttemptRecord> {
-  return (dispatch, getState, { clock, storage, enqueueStateWrites }) => {
+  return (dispatch, getState, { clock, storage, enqueueStateWrites, lastLogPages }) => {
     const historyId = getHistoryId(profile);
     const totals = characterTotalsTable.getRows(getState().characterTotals, historyId)[startedAttempt.code];
     const record = attemptRecordSchema.parse({
       ...startedAttempt,
       ...outcome,
-      number: selectProgress(getState(), historyId).attemptCount + 1,
+      number: selectProgress(getState(), historyId).lastAttemptNumber + 1,
       finishedAt,
       localDay: getLocalDay(finishedAt, clock.getUtcOffsetMinutes(finishedAt)),
       previousNumbers: totals?.latestNumbers ?? [],
     });
+    const lastPage = lastLogPages.get(historyId)!;
+    const page = isOnSamePage(lastPage, record.number) ? [...lastPage, record] : [record];
+    lastLogPages.set(historyId, page);
     // A replay of the record needs the profile, test and favourites as they are now.
     enqueueStateWrites();
-    storage.enqueueWrite(getAttemptKey(historyId, record.number), serializeValue(record));
+    storage.enqueueWrite(...createLogPageWrite(historyId, page));
     dispatch(applyRecord(profile, record));
     return record;
   };
 }
 
-/** Applies the records after the last one that the stored progress includes. */
-function replayRecords(profile: Profile): AppThunk<Promise<void>> {
+/** Applies the records after the last that the stored progress includes, and returns the page to append to. */
+function replayRecords(profile: Profile): AppThunk<Promise<AttemptRecord[]>> {
   return async (dispatch, getState, { storage, tableStorage }) => {
     const historyId = getHistoryId(profile);
-    const isProgressUnreadable =
-      selectProgress(getState(), historyId) === EMPTY_PROGRESS &&
-      !tableStorage.isComplete(progressTable, historyId);
-    if (isProgressUnreadable) {
-      dispatch(
-        progressTable.putRows(historyId, [createProgress(await findLastAttemptNumber(storage, historyId))]),
-      );
+    const getProgress = (): Progress => selectProgress(getState(), historyId);
+    // Progress that is unreadable in part may lag by many pages, of which some are not full.
+    const isComplete = tableStorage.isComplete(progressTable, historyId);
+    const lastKnownIndex = isComplete ? -1 : await findLastLogPageIndex(storage, historyId);
+    if (getProgress() === EMPTY_PROGRESS && !isComplete) {
+      dispatch(progressTable.putRows(historyId, [createProgress(getLastNumberOfPage(lastKnownIndex))]));
     }
-    for (;;) {
-      const progress = selectProgress(getState(), historyId);
-      const attemptCount = progress.attemptCount + 1;
-      const result = await readAttemptRecord(storage, historyId, attemptCount);
-      if (result.status === 'absent') return;
-      if (result.status === 'ok') dispatch(applyRecord(profile, result.data));
-      // Skipping the number of an unreadable record keeps the next attempt from overwriting it.
-      else dispatch(progressTable.putRows(historyId, [{ ...progress, attemptCount }]));
+    for (let pageIndex = getLogPageIndex(getProgress().lastAttemptNumber + 1); ; pageIndex++) {
+      const result = await readLogPage(storage, historyId, pageIndex);
+      const records = result.status === 'ok' ? result.data : [];
+      const lastNumber = getLastNumberOfPage(pageIndex);
+      for (const record of records) {
+        if (record.number > getProgress().lastAttemptNumber) dispatch(applyRecord(profile, record));
+      }
+      if (result.status === 'unreadable') {
+        // Skipping the page's remaining numbers keeps the next attempt from overwriting it.
+        dispatch(progressTable.putRows(historyId, [{ ...getProgress(), lastAttemptNumber: lastNumber }]));
+      }
+      if (getProgress().lastAttemptNumber < lastNumber && pageIndex >= lastKnownIndex) return records;
     }
   };
 }
@@ -115,16 +128,16 @@ function replayRecords(profile: Profile): AppThunk<Promise<void>> {
  * attempts left in progress. Must run as a history task. Resolves to false when storage is unavailable.
  */
 export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { tableStorage, recoveredHistoryIds }) => {
+  return async (dispatch, getState, { tableStorage, lastLogPages }) => {
     const historyId = getHistoryId(profile);
-    if (recoveredHistoryIds.has(historyId)) return true;
+    if (lastLogPages.has(historyId)) return true;
     const results = await Promise.all([
       tableStorage.open([favoritesTable], profile.id),
       tableStorage.open(HISTORY_TABLES, historyId),
     ]);
     if (results.includes(false)) return false;
     try {
-      await dispatch(replayRecords(profile));
+      lastLogPages.set(historyId, await dispatch(replayRecords(profile)));
     } catch {
       return false;
     }
@@ -133,7 +146,6 @@ export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
     )) {
       dispatch(recordAttempt(profile, attempt, ABANDONED_OUTCOME, attempt.startedAt));
     }
-    recoveredHistoryIds.add(historyId);
     return true;
   };
 }

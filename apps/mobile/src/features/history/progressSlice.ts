@@ -9,13 +9,13 @@ const ROW_ID = 'progress';
 const MAX_DAY_COUNT = 35;
 
 const progressSchema = z.object({
-  /** The totals cover the attempts from this number to `attemptCount`. */
+  /** The totals cover the attempts from this number to `lastAttemptNumber`. */
   firstAttemptNumber: attemptNumberSchema,
-  attemptCount: countSchema,
+  lastAttemptNumber: countSchema,
   completedCount: countSchema,
   scoreSum: countSchema,
   /** `[localDay, completedCount]`, in order of last use. */
-  dayCounts: z.array(z.tuple([z.int(), countSchema])),
+  dayCounts: z.array(z.tuple([z.number(), z.number()])),
 });
 
 export type Progress = z.infer<typeof progressSchema>;
@@ -29,9 +29,11 @@ function addDayCount(dayCounts: DayCount[], [localDay, count]: DayCount): DayCou
 
 function mergeProgress(older: Progress, newer: Progress): Progress {
   if (newer.firstAttemptNumber <= older.firstAttemptNumber) return newer;
+  // `older` has caught up from the log while `newer` was unreadable.
+  if (older.lastAttemptNumber >= newer.lastAttemptNumber) return older;
   return {
     firstAttemptNumber: older.firstAttemptNumber,
-    attemptCount: newer.attemptCount,
+    lastAttemptNumber: newer.lastAttemptNumber,
     completedCount: older.completedCount + newer.completedCount,
     scoreSum: older.scoreSum + newer.scoreSum,
     dayCounts: newer.dayCounts.reduce(addDayCount, older.dayCounts),
@@ -46,11 +48,11 @@ export const progressTable = createTable({
   mergeRows: mergeProgress,
 });
 
-/** Totals that start after `attemptCount` attempts. */
-export function createProgress(attemptCount: number): Progress {
+/** Totals that start after the attempt `lastAttemptNumber`. */
+export function createProgress(lastAttemptNumber: number): Progress {
   return {
-    firstAttemptNumber: attemptCount + 1,
-    attemptCount,
+    firstAttemptNumber: lastAttemptNumber + 1,
+    lastAttemptNumber,
     completedCount: 0,
     scoreSum: 0,
     dayCounts: [],
@@ -60,10 +62,10 @@ export function createProgress(attemptCount: number): Progress {
 export const EMPTY_PROGRESS = createProgress(0);
 
 export function addAttemptToProgress(progress: Progress, attempt: FinishedAttempt): Progress {
-  if (attempt.state === 'abandoned') return { ...progress, attemptCount: attempt.number };
+  if (attempt.state === 'abandoned') return { ...progress, lastAttemptNumber: attempt.number };
   return {
     firstAttemptNumber: progress.firstAttemptNumber,
-    attemptCount: attempt.number,
+    lastAttemptNumber: attempt.number,
     completedCount: progress.completedCount + 1,
     scoreSum: progress.scoreSum + attempt.score,
     dayCounts: addDayCount(progress.dayCounts, [attempt.localDay, 1]),
