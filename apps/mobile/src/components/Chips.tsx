@@ -9,9 +9,12 @@ import { Touchable } from './Touchable';
 interface Props<Value> extends SelectionProps<Value> {
   /** Keeps the chips on one line that scrolls sideways, instead of wrapping them. */
   isScrollable?: boolean;
+  /** Widens wrapped chips until they fill each line. */
+  isStretched?: boolean;
 }
 
-export function Chips<Value>({ label, options, value, onChange, isScrollable }: Props<Value>): ReactNode {
+export function Chips<Value>({ label, options, value, onChange, ...layout }: Props<Value>): ReactNode {
+  const { isScrollable, isStretched } = layout;
   const group = (
     <View
       role="radiogroup"
@@ -27,7 +30,7 @@ export function Chips<Value>({ label, options, value, onChange, isScrollable }: 
             label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={joinStyles(styles, 'chip', { selected })}
+            style={joinStyles(styles, 'chip', { selected, stretched: isStretched })}
           >
             <Text preset={selected ? 'captionStrong' : 'caption'} color={selected ? 'primary' : 'text'}>
               {option.label}
@@ -65,5 +68,6 @@ const styles = StyleSheet.create({
     borderColor: colors.separator,
     borderRadius: radii.button,
   },
+  stretched: { flexGrow: 1, minWidth: '21%', paddingHorizontal: spacing.tight },
   selected: { backgroundColor: colors.tint, borderColor: colors.accent },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme/tokens';
 import { joinStyles } from './joinStyles';
@@ -14,6 +14,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, ...inputProps }: Props): ReactNode {
