@@ -1,16 +1,12 @@
-import type { Character, Glyph } from '@inkgrid/core';
+import type { Character } from '@inkgrid/core';
 import { loadCharacterAnalyses, loadRadicals } from '../analysis';
 import { loadLevelLists, loadVolumes } from '../curriculum';
 import { loadDictionary } from '../dictionary';
 import { getWordFrequency } from '../dictionary/frequencies';
-import { loadSourceGlyphs } from '../sourceGlyphs';
+import { loadGlyphs } from '../glyphs/loadGlyphs';
 import type { AssetSources } from './assetSources';
 import { groupValues } from './groupValues';
 import { loadCountedWords } from './loadCountedWords';
-
-function loadGlyphs(): Map<string, Glyph> {
-  return new Map([...loadSourceGlyphs()].map(([code, strokes]) => [code, { origin: 'font', strokes }]));
-}
 
 function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
   const analyses = loadCharacterAnalyses();
