@@ -42,6 +42,8 @@ function chooseKind(evidence: StrokeEvidence, classifier: ShapeClassifier): Stro
   if (evidence.componentKind) return evidence.componentKind;
   const votes = classifier.getVotes(evidence.features, evidence.strokeClass);
   if (votes.length === 0) return evidence.cncharKinds[0];
+  // The font ends the 横折 of 回 and 田 in a hook that is not taught, so its shape cannot refute cnchar.
+  if (evidence.cncharKinds.includes('横折') && votes.includes('横折钩')) return '横折';
   const supportingVotes = votes.filter((vote) => evidence.cncharKinds.includes(vote));
   return findCommonestKind(supportingVotes.length > 0 ? supportingVotes : votes);
 }
