@@ -27,11 +27,17 @@ export interface AssetEnvelope<Content> {
 /** The characters of each shard, commonest first. */
 export type Catalog = readonly string[];
 
-/** `medianDeltas` holds x, y pairs, each relative to the previous point; the first is relative to 0, 0. */
-export type EncodedStroke = readonly [kind: StrokeKind, outlinePath: string, medianDeltas: readonly number[]];
+/** Like values are kept together and written alike, because that compresses better. */
+export type EncodedGlyph = readonly [
+  origin: Glyph['origin'],
+  kinds: readonly StrokeKind[],
+  outlinePaths: readonly string[],
+  /** x, y pairs in SVG's number syntax, each relative to the previous point; the first is absolute. */
+  medians: readonly string[],
+];
 
 export interface EncodedCharacter extends Omit<Character, 'glyph'> {
-  glyph: { origin: Glyph['origin']; strokes: readonly EncodedStroke[] } | null;
+  glyph: EncodedGlyph | null;
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Point } from '../geometry';
-import type { AssetEnvelope, EncodedCharacter, EncodedStroke } from './assetFormat';
-import type { Character, Stroke } from './character';
+import type { AssetEnvelope, EncodedCharacter, EncodedGlyph } from './assetFormat';
+import type { Character, Glyph } from './character';
+import { parseNumbers } from './outlinePath';
 
 export class DamagedAssetError extends Error {
   override name = 'DamagedAssetError';
@@ -27,15 +28,24 @@ export function splitShard(assetName: string, text: string): string[] {
   return lines;
 }
 
-function decodeStroke(stroke: EncodedStroke): Stroke {
-  const medianDeltas = stroke[2];
+function decodeMedian(text: string): Point[] {
+  const deltas = parseNumbers(text);
   const median: Point[] = [];
-  for (let index = 0, x = 0, y = 0; index < medianDeltas.length; index += 2) {
-    x += medianDeltas[index];
-    y += medianDeltas[index + 1];
+  for (let index = 0, x = 0, y = 0; index < deltas.length; index += 2) {
+    x += deltas[index];
+    y += deltas[index + 1];
     median.push([x, y]);
   }
-  return { kind: stroke[0], outlinePath: stroke[1], median };
+  return median;
+}
+
+function decodeGlyph([origin, kinds, outlinePaths, medians]: EncodedGlyph): Glyph {
+  const strokes = kinds.map((kind, index) => ({
+    kind,
+    outlinePath: outlinePaths[index],
+    median: decodeMedian(medians[index]),
+  }));
+  return { origin, strokes };
 }
 
 /** `line` starts with the array's opening bracket or with a comma. */
@@ -43,8 +53,7 @@ export function decodeCharacter(assetName: string, line: string, expectedCode: s
   try {
     const record = JSON.parse(line.slice(1)) as EncodedCharacter;
     if (record.code !== expectedCode) throw new Error(`expected code ${expectedCode}, found ${record.code}`);
-    const { glyph } = record;
-    return { ...record, glyph: glyph && { origin: glyph.origin, strokes: glyph.strokes.map(decodeStroke) } };
+    return { ...record, glyph: record.glyph === null ? null : decodeGlyph(record.glyph) };
   } catch (cause) {
     throw new DamagedAssetError(assetName, cause);
   }

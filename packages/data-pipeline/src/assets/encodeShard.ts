@@ -2,37 +2,50 @@ import {
   parseOutlinePath,
   type Character,
   type EncodedCharacter,
-  type EncodedStroke,
+  type EncodedGlyph,
+  type Glyph,
   type Point,
-  type Stroke,
 } from '@inkgrid/core';
+
+function dropSpacesBeforeMinus(text: string): string {
+  return text.replaceAll(' -', '-');
+}
 
 /** Rounds before subtracting, so that rounding errors do not add up along the outline. */
 function encodeOutline(outlinePath: string): string {
-  let relativePath = '';
   let position: Point = [0, 0];
   let subpathStart = position;
-  for (const { command, coordinates } of parseOutlinePath(outlinePath)) {
+  const parts = parseOutlinePath(outlinePath).map(({ command, coordinates }, segmentIndex, segments) => {
     const rounded = coordinates.map(Math.round);
-    const deltas = rounded.map((value, index) => value - position[index % 2]);
-    relativePath += (relativePath === '' ? command : command.toLowerCase()) + deltas.join(' ');
+    const deltas = rounded.map((value, index) => value - position[index % 2]).join(' ');
     position = command === 'Z' ? subpathStart : [rounded[rounded.length - 2], rounded[rounded.length - 1]];
     if (command === 'M') subpathStart = position;
-  }
-  return relativePath.replaceAll(' -', '-');
+    // The first move stays absolute, so that the paths of several strokes can be concatenated.
+    if (segmentIndex === 0) return command + deltas;
+    const isRepeat = command !== 'M' && command === segments[segmentIndex - 1].command;
+    return (isRepeat ? ' ' : command.toLowerCase()) + deltas;
+  });
+  return dropSpacesBeforeMinus(parts.join(''));
 }
 
-function encodeMedian(median: readonly Point[]): number[] {
+function encodeMedian(median: readonly Point[]): string {
   const coordinates = median.flat().map(Math.round);
-  return coordinates.map((value, index) => value - (coordinates[index - 2] ?? 0));
+  return dropSpacesBeforeMinus(
+    coordinates.map((value, index) => value - (index < 2 ? 0 : coordinates[index - 2])).join(' '),
+  );
 }
 
-function encodeStroke({ kind, outlinePath, median }: Stroke): EncodedStroke {
-  return [kind, encodeOutline(outlinePath), encodeMedian(median)];
+function encodeGlyph({ origin, strokes }: Glyph): EncodedGlyph {
+  return [
+    origin,
+    strokes.map(({ kind }) => kind),
+    strokes.map(({ outlinePath }) => encodeOutline(outlinePath)),
+    strokes.map(({ median }) => encodeMedian(median)),
+  ];
 }
 
 function encodeCharacter({ glyph, ...fields }: Character): EncodedCharacter {
-  return { ...fields, glyph: glyph && { origin: glyph.origin, strokes: glyph.strokes.map(encodeStroke) } };
+  return { ...fields, glyph: glyph && encodeGlyph(glyph) };
 }
 
 export function encodeShard(characters: readonly Character[]): string {
