@@ -6,10 +6,12 @@ import { expoFilePicker, expoFileSharer, expoTemporaryFileStore } from './expoFi
 import { expoNetworkMonitor } from './expoNetworkMonitor';
 import { expoPrinter } from './expoPrinter';
 import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
+import { createHttpDefinitionSource } from './httpDefinitionSource';
 
 export function createDeviceServices(): AppServices {
+  const definitionEndpoint = process.env.EXPO_PUBLIC_DEFINITION_ENDPOINT;
   return {
-    definitionSource: null,
+    definitionSource: definitionEndpoint ? createHttpDefinitionSource(definitionEndpoint) : null,
     printer: expoPrinter,
     fileSharer: expoFileSharer,
     filePicker: expoFilePicker,
