@@ -30,7 +30,7 @@ test('practice', async ({ app }) => {
   await app.endStroke();
   await app.drawStroke(distortStroke(medians[2]));
   await app.drawStroke(medians[4]);
-  await app.capture('practice-rejected', 0);
+  await app.capture('practice-rejected', 200);
 
   await app.drawStroke([...medians[3]].reverse());
   await app.drawStroke([...medians[3]].reverse());

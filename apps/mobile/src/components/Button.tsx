@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   mirrored: { flexDirection: 'row-reverse' },
-  rowItem: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

@@ -12,7 +12,9 @@ import type { ListPosition } from '../features/characters/listPosition';
 import { MeaningCard } from '../features/characters/MeaningCard';
 import { StructureCard } from '../features/characters/StructureCard';
 import { useCharacter } from '../features/characters/useCharacter';
+import { MoreMeanings } from '../features/definitions/MoreMeanings';
 import { FavoriteButton } from '../features/favorites/FavoriteButton';
+import { HistoryLink } from '../features/progress/HistoryLink';
 import { useSettings } from '../features/settings/useSettings';
 import { characterStrings } from '../locales/character';
 import { commonStrings } from '../locales/common';
@@ -54,7 +56,9 @@ export function CharacterScreen({ route: { params } }: StaticScreenProps<ListPos
           character ? (
             <CharacterDetails character={character} item={item} grid={grid}>
               <MeaningCard character={character} />
+              <MoreMeanings code={character.code} />
               <StructureCard character={character} />
+              <HistoryLink code={character.code} />
             </CharacterDetails>
           ) : (
             <StateView

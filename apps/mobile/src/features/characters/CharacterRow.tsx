@@ -19,10 +19,18 @@ interface Props {
   /** Defaults to the meaning. */
   subtitle?: string;
   value?: string;
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
-export function CharacterRow({ code, reading, subtitle, value, onPress }: Props): ReactNode {
+export function CharacterRow({
+  code,
+  reading,
+  subtitle,
+  value,
+  hasChevron = true,
+  onPress,
+}: Props): ReactNode {
   const language = useLanguage();
   const resource = useCharacter(code);
   const character = resource.status === 'ready' ? resource.value : null;
@@ -49,7 +57,7 @@ export function CharacterRow({ code, reading, subtitle, value, onPress }: Props)
           {value}
         </Text>
       )}
-      <Chevron />
+      {hasChevron && <Chevron />}
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import type { ListItem } from '@inkgrid/core';
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../appState/hooks';
 import { useToday } from '../history/useToday';
@@ -6,6 +7,10 @@ import { type Favorite, selectDueFavorites } from './favoritesSlice';
 /** One sitting; the rest stay due. */
 const MAX_REVIEW_COUNT = 30;
 
+export function convertToListItems(favorites: readonly Favorite[]): ListItem[] {
+  return favorites.map(({ code, reading, word }) => ({ code, reading, word }));
+}
+
 /** A review is a dictation of the favourites that are due. */
 export function useReview(): { dueFavorites: readonly Favorite[]; startReview: () => void } {
   const navigation = useNavigation();
@@ -13,10 +18,7 @@ export function useReview(): { dueFavorites: readonly Favorite[]; startReview: (
   const dueFavorites = useAppSelector((state) => selectDueFavorites(state, today));
 
   function startReview(): void {
-    const items = dueFavorites
-      .slice(0, MAX_REVIEW_COUNT)
-      .map(({ code, reading, word }) => ({ code, reading, word }));
-    navigation.navigate('Dictation', { items });
+    navigation.navigate('Dictation', { items: convertToListItems(dueFavorites.slice(0, MAX_REVIEW_COUNT)) });
   }
 
   return { dueFavorites, startReview };

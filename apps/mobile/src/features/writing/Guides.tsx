@@ -1,4 +1,4 @@
-import { getDistance, interpolatePoint, type Point, resamplePolyline, type Stroke } from '@inkgrid/core';
+import { type Point, resamplePolyline, type Stroke } from '@inkgrid/core';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { AnimatedStroke, getStrokeDuration } from '../../components/glyph/AnimatedStroke';
@@ -6,19 +6,23 @@ import { createPolylinePath } from '../../components/glyph/paths';
 import { colors, PINYIN_FONT_FAMILY } from '../../theme/tokens';
 
 const DOT_RADIUS = 38;
-const ARROW_GAP = 34;
-const ARROW_LENGTH = 56;
-const ARROW_HALF_WIDTH = 30;
+/** The corners of a notched arrowhead, as distances along and across the stroke from its end. */
+const ARROWHEAD_CORNERS = [
+  [118, 0],
+  [34, 34],
+  [54, 0],
+  [34, -34],
+];
 
-/** A triangle just past the end of `median`. Its size is fixed, so it reads on the shortest dot too. */
+/** An arrowhead just past the end of `median`. Its size is fixed, so it reads on the shortest dot too. */
 function createArrowheadPath(median: readonly Point[]): string {
   const [previous, end] = resamplePolyline(median, 12).slice(-2);
-  const step = Math.max(1, getDistance(previous, end));
-  const base = interpolatePoint(previous, end, 1 + ARROW_GAP / step);
-  const tip = interpolatePoint(previous, end, 1 + (ARROW_GAP + ARROW_LENGTH) / step);
-  const x = ((end[1] - previous[1]) / step) * ARROW_HALF_WIDTH;
-  const y = ((previous[0] - end[0]) / step) * ARROW_HALF_WIDTH;
-  return `${createPolylinePath([[base[0] + x, base[1] + y], tip, [base[0] - x, base[1] - y]])}Z`;
+  const angle = Math.atan2(end[1] - previous[1], end[0] - previous[0]);
+  const corners = ARROWHEAD_CORNERS.map(([along, across]): Point => [
+    end[0] + along * Math.cos(angle) - across * Math.sin(angle),
+    end[1] + along * Math.sin(angle) + across * Math.cos(angle),
+  ]);
+  return `${createPolylinePath(corners)}Z`;
 }
 
 interface Props {

@@ -10,7 +10,7 @@ import { useSettings } from '../settings/useSettings';
 
 /** Room for a title and a two-line sentence, so that no verdict moves the grid. */
 const FEEDBACK_HEIGHT = 82;
-const PANEL_WIDTH = 340;
+export const PANEL_WIDTH = 340;
 
 interface Props {
   prompt: ReactNode;
