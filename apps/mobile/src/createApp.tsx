@@ -8,9 +8,11 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { type AppStore, createAppStore } from './features/appState/createAppStore';
 import { CharacterLibraryContext } from './features/characters/CharacterLibraryContext';
 import { LanguageProvider } from './features/settings/LanguageProvider';
+import { StorageBanner } from './features/storageHealth/StorageBanner';
 import { Navigation } from './navigation/RootStack';
 import type { AppServices } from './services/appServices';
 import { ServicesContext } from './services/ServicesContext';
@@ -62,7 +64,10 @@ export function createApp(services: AppServices): ComponentType {
               <StoreProvider store={appStore.store}>
                 <LanguageProvider>
                   <StatusBar style="dark" />
-                  <Navigation theme={NAVIGATION_THEME} />
+                  <ErrorBoundary>
+                    <Navigation theme={NAVIGATION_THEME} />
+                  </ErrorBoundary>
+                  <StorageBanner />
                 </LanguageProvider>
               </StoreProvider>
             </CharacterLibraryContext>

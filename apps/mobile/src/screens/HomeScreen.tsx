@@ -9,6 +9,7 @@ import { LevelCard } from '../features/home/LevelCard';
 import { ReviewCard } from '../features/home/ReviewCard';
 import { Shortcuts } from '../features/home/Shortcuts';
 import { selectCurrentLesson } from '../features/profiles/profilesSlice';
+import { ProfileSwitcher } from '../features/profiles/ProfileSwitcher';
 import { homeStrings } from '../locales/home';
 import { useStrings } from '../locales/stringTable';
 
@@ -19,7 +20,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen>
       <ScrollColumn>
-        <Greeting />
+        <Greeting trailing={<ProfileSwitcher />} />
         <SearchButton label={strings.search} onPress={() => navigation.navigate('Search')} />
         {lessonId ? <LessonCard lessonId={lessonId} /> : <LevelCard />}
         <ReviewCard />

@@ -1,0 +1,73 @@
+import { defineStrings } from './stringTable';
+
+export const settingsStrings = defineStrings({
+  zh: {
+    title: '设置',
+    profileSection: (name: string) => `${name}的设置`,
+    schooling: '学制和年级',
+    grid: '默认格子',
+    gridHints: { mi: '横、竖中线和两条斜线', tian: '只有横、竖中线' },
+    mode: '默认练法',
+    modeHints: {
+      follow: '每次显示要写的那一笔',
+      stroke: '只标出起笔的位置',
+      trace: '照着整个范字描',
+    },
+    inkColor: '笔迹颜色',
+    inkColors: { black: '墨黑', blue: '深蓝', green: '墨绿', purple: '紫色', brown: '棕色' },
+    switches: {
+      leftHanded: { title: '左手写字', subtitle: '按钮和提示换到另一边，字和笔顺不变' },
+      lenientPlacement: { title: '位置宽松一些', subtitle: '不看范字时，写得稍偏也算对' },
+      soundEnabled: { title: '声音', subtitle: '听写时自动读出来' },
+      hapticsEnabled: { title: '振动', subtitle: '写对一笔，轻轻振一下' },
+    },
+    generalSection: '通用',
+    language: '语言',
+    languages: { system: '跟随系统', zh: '简体中文', en: 'English' },
+    about: '关于墨格',
+    dataSection: '数据',
+    dataFooter: '记录只存在这台手机上。换手机或卸载前，请先备份。',
+    reset: '清空练习记录',
+    resetTitle: (name: string) => `清空“${name}”的练习记录？`,
+    resetMessage:
+      '会清空：每次练习的笔迹和得分、进步统计、测验。不能撤销。\n\n会保留：收藏、词语表、字帖、设置，以及其他学习者的全部内容。',
+    resetConfirm: '清空',
+    resetDone: '练习记录已清空',
+  },
+  en: {
+    title: 'Settings',
+    profileSection: (name) => `Settings for ${name}`,
+    schooling: 'School and grade',
+    grid: 'Default grid',
+    gridHints: { mi: 'A cross and both diagonals', tian: 'A cross only' },
+    mode: 'Default mode',
+    modeHints: {
+      follow: 'Shows the next stroke',
+      stroke: 'Shows only where the next stroke starts',
+      trace: 'Shows the whole character to trace',
+    },
+    inkColor: 'Stroke colour',
+    inkColors: { black: 'Black', blue: 'Blue', green: 'Green', purple: 'Purple', brown: 'Brown' },
+    switches: {
+      leftHanded: { title: 'Left-handed layout', subtitle: 'Controls swap sides; characters do not' },
+      lenientPlacement: {
+        title: 'Lenient placement',
+        subtitle: 'With the model hidden, strokes may sit slightly off',
+      },
+      soundEnabled: { title: 'Sound', subtitle: 'Dictation speaks by itself' },
+      hapticsEnabled: { title: 'Haptics', subtitle: 'A light tap for each correct stroke' },
+    },
+    generalSection: 'General',
+    language: 'Language',
+    languages: { system: 'Same as device', zh: '简体中文', en: 'English' },
+    about: 'About Inkgrid',
+    dataSection: 'Data',
+    dataFooter: 'This phone holds the only copy. Back up before you change phones or remove the app.',
+    reset: 'Reset practice history',
+    resetTitle: (name) => `Reset the history of “${name}”?`,
+    resetMessage:
+      'Deleted for good: attempts with their handwriting and scores, progress figures and tests.\n\nKept: favourites, word lists, sheets, settings and every other profile.',
+    resetConfirm: 'Reset',
+    resetDone: 'Practice history was reset',
+  },
+});
