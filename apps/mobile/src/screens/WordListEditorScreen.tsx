@@ -1,9 +1,77 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Screen } from '../components/Screen';
+import { getCalendarDate } from '@inkgrid/core';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { DiscardGuard } from '../components/DiscardGuard';
+import { useAppDispatch, useAppSelector } from '../features/appState/hooks';
+import { useToday } from '../features/history/useToday';
+import { ConfirmationStep } from '../features/wordLists/ConfirmationStep';
+import { MessageStep } from '../features/wordLists/MessageStep';
+import { createDraft, type Draft, listDraftWords, toggleWord } from '../features/wordLists/wordListDraft';
+import { saveWordList, selectWordList } from '../features/wordLists/wordListsSlice';
+import { useStrings } from '../locales/stringTable';
+import { wordListStrings } from '../locales/wordLists';
 
-export function WordListEditorScreen(
-  _props: StaticScreenProps<{ wordListId: string } | undefined>,
-): ReactNode {
-  return <Screen title="WordListEditor">{null}</Screen>;
+export function WordListEditorScreen({
+  route: { params },
+}: StaticScreenProps<{ wordListId: string } | undefined>): ReactNode {
+  const strings = useStrings(wordListStrings);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const wordList = useAppSelector((state) => params && selectWordList(state, params.wordListId));
+  const { month, day } = getCalendarDate(useToday());
+  const [initialFields] = useState(() => ({
+    name: wordList?.title ?? strings.defaultName(month, day),
+    draft: createDraft(wordList?.words ?? []),
+  }));
+  const [name, setName] = useState(initialFields.name);
+  const [draft, setDraft] = useState(initialFields.draft);
+  // Null on the confirmation step.
+  const [message, setMessage] = useState(wordList ? null : '');
+  const [savedId, setSavedId] = useState<string | null>(null);
+  const isChanged = name !== initialFields.name || draft !== initialFields.draft || Boolean(message?.trim());
+  const title = wordList ? strings.edit : strings.create;
+
+  // Leaves after the render in which the guard has let go.
+  useEffect(() => {
+    if (savedId === null) return;
+    navigation.dispatch(
+      params ? StackActions.pop() : StackActions.replace('WordList', { wordListId: savedId }),
+    );
+  }, [savedId, params, navigation]);
+
+  function confirmDraft(nextDraft: Draft): void {
+    setDraft(nextDraft);
+    setMessage(null);
+  }
+
+  function saveDraft(): void {
+    if (savedId === null)
+      setSavedId(dispatch(saveWordList({ id: wordList?.id, title: name, words: listDraftWords(draft) })));
+  }
+
+  return (
+    <>
+      {message === null ? (
+        <ConfirmationStep
+          title={title}
+          name={name}
+          draft={draft}
+          onChangeName={setName}
+          onToggleWord={(word) => setDraft((previous) => toggleWord(previous, word))}
+          onAddWords={() => setMessage('')}
+          onSave={saveDraft}
+        />
+      ) : (
+        <MessageStep
+          title={title}
+          draft={draft}
+          message={message}
+          onChangeMessage={setMessage}
+          onAdd={confirmDraft}
+          onCancel={() => setMessage(null)}
+        />
+      )}
+      <DiscardGuard hasUnsavedWork={isChanged && savedId === null} />
+    </>
+  );
 }

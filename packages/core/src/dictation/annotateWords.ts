@@ -11,7 +11,7 @@ import type { Phrase, PinyinNote } from './messagePhrases';
 type ReadingSource = Pick<CharacterLibrary, 'annotateText' | 'loadCharacter'>;
 
 /** Readings that teachers write and dictionaries do not list: tone sandhi, and erhua. */
-const SPOKEN_READINGS: Record<string, readonly string[] | undefined> = {
+export const SPOKEN_READINGS: Record<string, readonly string[] | undefined> = {
   一: ['yí', 'yì'],
   不: ['bú'],
   儿: ['r'],

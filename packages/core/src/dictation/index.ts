@@ -1,4 +1,4 @@
-export { annotateWords, getWordKey, removeRepeatedWords } from './annotateWords';
+export { annotateWords, getWordKey, removeRepeatedWords, SPOKEN_READINGS } from './annotateWords';
 export {
   MAX_MESSAGE_LENGTH,
   MAX_WORD_CHARACTER_COUNT,
@@ -16,3 +16,4 @@ export {
   removeRepeatedItems,
 } from './questions';
 export type { Slot } from './slots';
+export type { Phrase } from './messagePhrases';

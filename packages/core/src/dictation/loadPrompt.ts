@@ -2,10 +2,8 @@ import type { Character, CharacterLibrary, ListItem, Meaning, Word } from '../da
 import { NEUTRAL_TONE, parseReading } from '../pinyin';
 import type { SearchIndex } from '../search';
 import { createMeaningCue, namesStandardForm } from './meaningCue';
-import type { Question } from './questions';
+import { ERHUA_SYLLABLE, type Question } from './questions';
 import { createExampleSlots, createWordSlots, type Slot } from './slots';
-
-const ERHUA_SYLLABLE = 'r';
 
 export interface Prompt {
   /** The question's item, with the reading and word that the prompt uses. */
@@ -31,10 +29,10 @@ function findSyllable(word: Word, code: string): string | undefined {
   return word.pinyin[[...word.text].indexOf(code)];
 }
 
-function chooseReading({ item, characterIndex }: Question, readings: readonly string[]): string {
-  if (item.reading) return item.reading;
-  const syllable = item.word?.pinyin[characterIndex ?? [...item.word.text].indexOf(item.code)] ?? '';
-  if (readings.includes(syllable)) return syllable;
+/** An unstressed syllable, such as the `dai` of 脑袋, gives way to the reading that it comes from. */
+function chooseReading({ code, reading: itemReading, word }: ListItem, readings: readonly string[]): string {
+  const syllable = itemReading ?? (word && findSyllable(word, code)) ?? '';
+  if (readings.includes(syllable) || parseReading(syllable).tone !== NEUTRAL_TONE) return syllable;
   return readings.find((reading) => isSameSound(reading, syllable)) ?? readings[0] ?? '';
 }
 
@@ -95,7 +93,7 @@ export async function loadPrompt(
     library.loadSearchIndex(),
   ]);
   const { pinyin = [], words = [], meaning = {} } = character ?? {};
-  const reading = chooseReading(question, pinyin);
+  const reading = chooseReading(question.item, pinyin);
   const word = chooseWord(question.item, reading, words);
   const item = { code, reading, ...(word && { word }) };
   const shownWord = word ?? { text: code, pinyin: [reading] };

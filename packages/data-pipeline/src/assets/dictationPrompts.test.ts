@@ -23,7 +23,7 @@ function formatSlots({ slots }) {
 
 describe('the prompt of an item', () => {
   it("uses the item's own word, with the character's full reading", async () => {
-    const prompt = await loadItemPrompt({ code: '袋', reading: 'dài', word: createWord('脑袋', 'nǎo dai') });
+    const prompt = await loadItemPrompt({ code: '袋', reading: 'dai', word: createWord('脑袋', 'nǎo dai') });
 
     expect(prompt).toMatchObject({
       slots: [{ syllable: 'nǎo' }, { syllable: 'dài' }],

@@ -1,10 +1,9 @@
-import type { Word } from '@inkgrid/core';
+import { listWordItems, type Word } from '@inkgrid/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { CharacterCell } from '../lists/CharacterCell';
-import { listWordItems } from './lessons';
 
 const TILE_SIZE = 52;
 

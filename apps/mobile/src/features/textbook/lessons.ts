@@ -5,20 +5,11 @@ import {
   type LessonId,
   type ListItem,
   type ListType,
+  listWordItems,
   type VolumeId,
-  type Word,
 } from '@inkgrid/core';
 
 const LIST_TYPES: readonly ListType[] = ['writing', 'recognition', 'words'];
-
-/** Each character of `word`, with its reading there. The erhua syllable `r` is no reading of its own. */
-export function listWordItems(word: Word): ListItem[] {
-  return [...word.text].map((code, index) => ({
-    code,
-    reading: word.pinyin[index] === 'r' ? 'ér' : word.pinyin[index],
-    word,
-  }));
-}
 
 export function getLessonItems(lesson: Lesson, listType: ListType): readonly ListItem[] {
   return listType === 'words' ? lesson.words.flatMap(listWordItems) : lesson[listType];

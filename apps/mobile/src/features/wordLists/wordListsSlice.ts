@@ -1,4 +1,4 @@
-import type { Word } from '@inkgrid/core';
+import { MAX_WORD_COUNT, type Word } from '@inkgrid/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { idSchema, timestampSchema, titleSchema, wordSchema } from '../../store/fieldSchemas';
@@ -6,8 +6,6 @@ import { createTable, type Rows } from '../../store/table';
 import type { AppThunk } from '../appState/appThunk';
 import type { RootState } from '../appState/rootReducer';
 import { requireActiveProfile, selectActiveProfileId } from '../profiles/profilesSlice';
-
-const MAX_WORD_COUNT = 200;
 
 const wordListSchema = z.object({
   id: idSchema,

@@ -1,0 +1,124 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { GlyphTile } from '../../components/glyph/GlyphTile';
+import { Ink } from '../../components/glyph/Ink';
+import { Icon } from '../../components/Icon';
+import { Chevron, Separator } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useWindowLayout } from '../../components/useWindowLayout';
+import { dictationStrings } from '../../locales/dictation';
+import { resultStrings } from '../../locales/result';
+import { useStrings } from '../../locales/stringTable';
+import { inkColors, sizes, spacing } from '../../theme/tokens';
+import { useAppDispatch, useAppSelector } from '../appState/hooks';
+import { CharacterTile } from '../characters/CharacterTile';
+import { selectIsFavorite } from '../favorites/favoritesSlice';
+import { addFavorite } from '../favorites/favoriteThunks';
+import { useSettings } from '../settings/useSettings';
+import type { Answer } from './answer';
+
+const MAX_TILE_SIZE = 104;
+const TILE_WIDTH_RATIO = 0.22;
+
+function FavoriteStatus({ item }: Pick<Answer, 'item'>): ReactNode {
+  const strings = useStrings(dictationStrings);
+  const dispatch = useAppDispatch();
+  const isFavorite = useAppSelector((state) => selectIsFavorite(state, item.code));
+  const label = isFavorite ? strings.inFavorites : strings.addToFavorites;
+  const content = (
+    <>
+      <Icon shape={Star} color="accent" size={18} isFilled={isFavorite} />
+      <Text preset="caption" color={isFavorite ? 'secondaryText' : 'primary'}>
+        {label}
+      </Text>
+    </>
+  );
+  if (isFavorite) return <View style={styles.favorite}>{content}</View>;
+  return (
+    <Touchable
+      label={`${label}, ${item.code}`}
+      onPress={() => dispatch(addFavorite(item))}
+      style={styles.favorite}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function CaptionedTile({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.tile}>
+      {children}
+      <Text preset="small" color="secondaryText" maxFontSizeMultiplier={1.1}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+/** A failed character: the learner's ink beside the model, and whether it is a favourite. */
+export function FailureCard({ answer, onPress }: { answer: Answer; onPress: () => void }): ReactNode {
+  const strings = useStrings(dictationStrings);
+  const { myInk, model } = useStrings(resultStrings);
+  const inkColor = inkColors[useSettings().inkColor];
+  const tileSize = Math.min(MAX_TILE_SIZE, Math.round(useWindowLayout().contentWidth * TILE_WIDTH_RATIO));
+  const { item, score, isGivenUp, strokeResults } = answer;
+  const outcome = isGivenUp ? strings.notKnown : strings.score(score);
+  const inkStrokes = strokeResults.map(({ points }) => points).filter((points) => points.length > 0);
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        label={[item.code, item.reading, outcome].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.comparison}
+      >
+        <CaptionedTile caption={myInk}>
+          <View testID={inkStrokes.length > 0 ? `ink-${item.code}` : undefined}>
+            <GlyphTile size={tileSize}>
+              <Ink inkStrokes={inkStrokes} color={inkColor} />
+            </GlyphTile>
+          </View>
+        </CaptionedTile>
+        <CaptionedTile caption={model}>
+          <CharacterTile code={item.code} size={tileSize} />
+        </CaptionedTile>
+        <View style={styles.texts}>
+          {item.reading ? <Text preset="pinyin">{item.reading}</Text> : null}
+          {item.word && (
+            <Text preset="caption" color="secondaryText">
+              {item.word.text}
+            </Text>
+          )}
+          <Text preset="captionStrong" color="error">
+            {outcome}
+          </Text>
+        </View>
+        <Chevron />
+      </Touchable>
+      <Separator />
+      <FavoriteStatus item={item} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    padding: spacing.medium,
+    paddingBottom: spacing.small,
+  },
+  tile: { alignItems: 'center', gap: spacing.tight },
+  texts: { flex: 1, alignSelf: 'flex-start', gap: 2, paddingLeft: spacing.tight },
+  favorite: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.inset,
+  },
+});
