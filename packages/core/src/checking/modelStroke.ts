@@ -1,7 +1,7 @@
 import { BOX_SIZE, getDistance, getDistanceToPolyline, type Point } from '../geometry';
 import type { StrokeKind } from '../strokeKinds';
 import type { CheckInput } from './checkInput';
-import { getAngle, getHeading } from './headings';
+import { DOWN, getAngle, getHeading, LEFT } from './headings';
 import { analyzeStroke, type Segment, type StrokeShape } from './strokeShape';
 
 /** The brush entry (顿笔) and the bevel of a corner are shorter than this. */
@@ -14,6 +14,8 @@ const MIN_CORNER_ANGLE = 60;
 const MAX_HORIZONTAL_TILT = 20;
 /** A 提 and the last leg of 撇折 climb by less than this angle, and are never flourishes. */
 const MAX_RISE_ANGLE = 60;
+/** A leftward hook that includes its bevelled corner dips by up to this angle. */
+const MAX_BACK_TILT = 35;
 const MAX_HOOK_FRACTION = 0.45;
 /** The strokes of a box such as 口 meet within this distance. */
 const MAX_BOX_GAP = 0.07 * BOX_SIZE;
@@ -45,10 +47,11 @@ function findLegs({ coarseSegments }: StrokeShape): Segment[] {
   });
 }
 
-/** A hook is a short last leg that climbs or runs back to the left, as no other leg does. */
-function isHook({ heading, length }: Segment, strokeLength: number): boolean {
-  const isBackward = heading < -MAX_HORIZONTAL_TILT || heading > 180 - MAX_HORIZONTAL_TILT;
-  return isBackward && length <= MAX_HOOK_FRACTION * strokeLength;
+/** A hook is a short last leg that climbs, or runs back to the left from the foot of a descending leg. */
+function isHook(previousLeg: Segment, { heading, length }: Segment, strokeLength: number): boolean {
+  const runsBack =
+    getAngle(previousLeg.heading, DOWN) < MIN_CORNER_ANGLE && getAngle(heading, LEFT) < MAX_BACK_TILT;
+  return (heading < -MAX_HORIZONTAL_TILT || runsBack) && length <= MAX_HOOK_FRACTION * strokeLength;
 }
 
 function findCorners(shape: StrokeShape): Corner[] {
@@ -59,7 +62,7 @@ function findCorners(shape: StrokeShape): Corner[] {
       point: leg.start,
       incomingHeading: legs[index].heading,
       outgoingHeading: leg.heading,
-      isHook: index === legs.length - 2 && isHook(leg, shape.length),
+      isHook: index === legs.length - 2 && isHook(legs[index], leg, shape.length),
     }))
     .filter(({ incomingHeading, outgoingHeading, isHook: endsInHook }) => {
       // A hook that follows a curve, as in 竖弯钩, turns less sharply than a corner.

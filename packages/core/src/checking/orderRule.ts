@@ -1,4 +1,4 @@
-import { BOX_SIZE, getDistance, resamplePolyline, type Point } from '../geometry';
+import { BOX_SIZE, getDistance, resamplePolyline, trimPolylineStart, type Point } from '../geometry';
 import type { CheckInput } from './checkInput';
 import { compareStroke, type Comparison } from './comparison';
 import { analyzeModelStroke } from './modelStroke';
@@ -12,6 +12,8 @@ const DIRECTION_WEIGHT = 0.1 * BOX_SIZE;
 const MIN_COST_ADVANTAGE = 0.02 * BOX_SIZE;
 /** A later stroke that the ink does not pass explains a miss only under this fraction of the cost limit. */
 const MAX_FAILED_COST_FRACTION = 0.5;
+/** Ink under this fraction of the model's length may be the expected stroke, stopped early. */
+const MAX_STOPPED_FRACTION = 0.75;
 const MAX_CANDIDATE_DISTANCE = 2 * MAX_ENDPOINT_DISTANCE;
 
 /** The error of position plus the error of shape, which is what remains with the centroids aligned. */
@@ -21,6 +23,15 @@ function getDistanceCost(ink: readonly Point[], target: readonly Point[]): numbe
 
 function getDirectionCost({ directionCosine }: Comparison): number {
   return DIRECTION_WEIGHT * (1 - directionCosine);
+}
+
+/** The cost of reading the ink as the expected stroke written backwards, or stopped early. */
+function getMistakeCost({ ink, model }: Comparison, target: readonly Point[]): number {
+  const backwardTarget = [...target].reverse();
+  const backwardsCost = getDistanceCost(ink.samples, backwardTarget);
+  if (ink.length > MAX_STOPPED_FRACTION * model.length) return backwardsCost;
+  const writtenPart = trimPolylineStart(backwardTarget, model.length - ink.length).reverse();
+  return Math.min(backwardsCost, getDistanceCost(ink.samples, resamplePolyline(writtenPart, SAMPLE_COUNT)));
 }
 
 function isCandidate(ink: readonly Point[], median: readonly Point[]): boolean {
@@ -41,7 +52,8 @@ function passesAsLaterStroke(comparison: Comparison, target: readonly Point[]): 
 
 /**
  * The index of the later stroke that the ink matches better than the expected one, or null.
- * `hasFailed` says that the ink has already failed as the expected stroke.
+ * When the ink `hasFailed` as the expected stroke, a later stroke must also explain it better than a
+ * mistake in the expected one does.
  */
 export function findLaterStroke(
   input: CheckInput,
@@ -54,11 +66,7 @@ export function findLaterStroke(
   const costLimit =
     getDistanceCost(ink.samples, expectedTarget) + getDirectionCost(expected) - MIN_COST_ADVANTAGE;
   let bestIndex: number | null = null;
-  // Ink that is the expected stroke backwards is a fault of direction, even if a later stroke runs that way.
-  const isBackwards = expected.directionCosine < 0;
-  let bestCost = isBackwards
-    ? Math.min(costLimit, getDistanceCost([...ink.samples].reverse(), expectedTarget))
-    : costLimit;
+  let bestCost = hasFailed ? Math.min(costLimit, getMistakeCost(expected, expectedTarget)) : costLimit;
   for (let index = input.strokeIndex + 1; index < input.medians.length; index++) {
     if (!isCandidate(ink.samples, input.medians[index])) continue;
     const target = align(resamplePolyline(input.medians[index], SAMPLE_COUNT));

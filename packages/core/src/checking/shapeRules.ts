@@ -12,7 +12,7 @@ import { createRejection, type Rejection } from './verdict';
 const MAX_EXCESS_TURNING = 170;
 /** The ink's legs must run within these angles of the model's, into a corner and out of it. */
 const MAX_INCOMING_ERROR = 70;
-const MAX_OUTGOING_ERROR = 55;
+const MAX_OUTGOING_ERROR = 60;
 /** Even a rounded corner turns by this angle between some two of its segments. */
 const MIN_INK_TURN = 25;
 const MIN_EXTRA_CORNER_ANGLE = 90;
@@ -22,7 +22,7 @@ const MAX_DOT_LENGTH = 0.2 * BOX_SIZE;
 /** About half the stroke. From memory, people vary a stroke's size as well as its position. */
 const MIN_LENGTH_RATIOS: Record<Placement, number> = { standard: 0.55, lenient: 0.45 };
 /** A finger cannot stop more precisely than this. */
-const MIN_SHORTFALL = 0.08 * BOX_SIZE;
+const MIN_SHORTFALL = 0.1 * BOX_SIZE;
 
 function getTotalTurning({ coarseSegments }: StrokeShape): number {
   return coarseSegments

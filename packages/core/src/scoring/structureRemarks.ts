@@ -1,4 +1,4 @@
-import { BOX_SIZE, getDirection, type Direction } from '../geometry';
+import { BOX_SIZE, getDirection, type Direction, type Point } from '../geometry';
 import type { StrokeResult } from '../writing';
 import {
   getLayoutAxis,
@@ -108,10 +108,16 @@ function assessSpacing(inkSpans: readonly Span[], modelSpans: readonly Span[]): 
   );
 }
 
-function assessComponents({ inks, medians }: WrittenCharacter, layout: Layout): Candidate[] {
+function assessComponents(
+  { inks, medians }: WrittenCharacter,
+  { shearX, shearY }: WholeCharacterFit,
+  layout: Layout,
+): Candidate[] {
   const axis = getLayoutAxis(layout);
   if (!axis) return [];
-  const inkSpans = measureSpans(inks, layout.components, axis);
+  // A slant makes the components' boxes overlap, and has its own remark.
+  const uprightInks = inks.map((ink) => ink.map(([x, y]): Point => [x - shearX * y, y - shearY * x]));
+  const inkSpans = measureSpans(uprightInks, layout.components, axis);
   const modelSpans = measureSpans(medians, layout.components, axis);
   return [assessShares(inkSpans, modelSpans, axis), assessSpacing(inkSpans, modelSpans)];
 }
@@ -125,7 +131,7 @@ export function findStructureRemarks(
   const character = getWrittenCharacter(strokes, results);
   if (!character) return [];
   const fit = fitWholeCharacter(character);
-  return [assessSize(fit), assessPosition(fit), assessSlant(fit), ...assessComponents(character, layout)]
+  return [assessSize(fit), assessPosition(fit), assessSlant(fit), ...assessComponents(character, fit, layout)]
     .filter(({ severity }) => severity > 1)
     .sort((first, second) => second.severity - first.severity)
     .slice(0, MAX_REMARK_COUNT)

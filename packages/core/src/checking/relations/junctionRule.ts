@@ -1,6 +1,7 @@
 import { BOX_SIZE, findCrossing, getDistance, getDistanceToPolyline, type Point } from '../../geometry';
 import type { CheckInput } from '../checkInput';
 import type { Comparison } from '../comparison';
+import { MAX_ENDPOINT_DISTANCE } from '../positionRules';
 import { createRejection, type Rejection, type StrokeRelation } from '../verdict';
 import { getOwnInk } from './ownInk';
 
@@ -58,7 +59,7 @@ function findBrokenRelation(
 ): StrokeRelation | null {
   const median = input.medians[otherIndex];
   const modelDistance = getDistanceToPolyline(model[0], median);
-  // Neither relation can be broken by an error that is small beside the end's distance from the other stroke.
+  // An error that is small beside the end's distance from the other stroke breaks no relation.
   if (modelDistance > 2 * getDistance(ink[0], model[0])) return null;
   const crossing = findCrossing(model, median);
   if (!isInterior(crossing ?? model[0], median)) return null;
@@ -70,18 +71,19 @@ function findBrokenRelation(
 }
 
 function checkEnd(input: CheckInput, end: StrokeEnd): Rejection | null {
-  if (getDistance(end.ink[0], end.model[0]) < MAX_TOUCH_GAP) return null;
+  const error = getDistance(end.ink[0], end.model[0]);
+  if (error < MAX_TOUCH_GAP) return null;
   for (let otherStrokeIndex = 0; otherStrokeIndex < input.strokeIndex; otherStrokeIndex++) {
     const type = findBrokenRelation(input, otherStrokeIndex, end);
-    // Components touch by chance; only a start on the previous stroke is sure to touch by design.
-    const isByChance =
-      type === 'mustTouch' && (end.name === 'end' || otherStrokeIndex < input.strokeIndex - 1);
-    if (type && !isByChance) return createRejection(end.name, { type, otherStrokeIndex });
+    // Components touch by chance, and writers leave gaps. Only a start far from the previous stroke counts.
+    const isStartOnPrevious = end.name === 'start' && otherStrokeIndex === input.strokeIndex - 1;
+    if (type === 'mustTouch' && !(isStartOnPrevious && error > MAX_ENDPOINT_DISTANCE)) continue;
+    if (type) return createRejection(end.name, { type, otherStrokeIndex });
   }
   return null;
 }
 
-/** Each end must stick out of an earlier stroke where the model's does (力), and rest on it where that does (刀). */
+/** Each end must stick out of an earlier stroke (力), or rest on it (刀), as the model's does. */
 export function findJunctionFault(input: CheckInput, { ink, model }: Comparison): Rejection | null {
   return (
     checkEnd(input, { name: 'start', ink: ink.vertices, model: model.vertices }) ??

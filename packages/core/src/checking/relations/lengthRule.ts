@@ -1,7 +1,7 @@
 import { BOX_SIZE, getDistance, getPolylineLength, interpolatePoint, type Point } from '../../geometry';
 import type { CheckInput, Placement } from '../checkInput';
 import type { Comparison } from '../comparison';
-import { getAngle, getHeading } from '../headings';
+import { getAngle, getHeading, RIGHT } from '../headings';
 import { createRejection, type Rejection } from '../verdict';
 import { getOwnInk } from './ownInk';
 
@@ -25,7 +25,7 @@ function getMidpoint(points: readonly Point[]): Point {
 
 function isHorizontal(points: readonly Point[]): boolean {
   return (
-    getAngle(getHeading(points[0], points[points.length - 1]), 0) <= MAX_TILT &&
+    getAngle(getHeading(points[0], points[points.length - 1]), RIGHT) <= MAX_TILT &&
     getSpan(points) >= MIN_STRAIGHTNESS * getPolylineLength(points)
   );
 }
