@@ -8,11 +8,13 @@ import { StateView } from '../components/StateView';
 import { useAppSelector } from '../features/appState/hooks';
 import { SavedSheetRow } from '../features/sheets/SavedSheetRow';
 import { selectSheets } from '../features/sheets/sheetsSlice';
+import { commonStrings } from '../locales/common';
 import { sheetStrings } from '../locales/sheets';
 import { useStrings } from '../locales/stringTable';
 
 export function SavedSheetsScreen(): ReactNode {
   const strings = useStrings(sheetStrings);
+  const common = useStrings(commonStrings);
   const navigation = useNavigation();
   const sheets = useAppSelector(selectSheets);
   return (
@@ -33,7 +35,7 @@ export function SavedSheetsScreen(): ReactNode {
             icon={FolderOpen}
             title={strings.noSavedSheetsTitle}
             message={strings.noSavedSheetsMessage}
-            action={{ label: strings.makeSheet, onPress: () => navigation.goBack() }}
+            action={{ label: common.makeSheet, onPress: () => navigation.goBack() }}
           />
         }
       />

@@ -4,15 +4,17 @@ import Eye from 'lucide-react-native/icons/eye';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Save from 'lucide-react-native/icons/save';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../components/Button';
+import { DiscardGuard } from '../components/DiscardGuard';
 import { IconButton } from '../components/IconButton';
 import { createOptions } from '../components/option';
 import { Screen, ScrollColumn } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useWindowLayout } from '../components/useWindowLayout';
 import { useAppSelector } from '../features/appState/hooks';
 import { useSettings } from '../features/settings/useSettings';
-import { DiscardGuard } from '../features/sheets/DiscardGuard';
+import { LivePreview } from '../features/sheets/LivePreview';
 import { ReadingPicker } from '../features/sheets/ReadingPicker';
 import {
   createDraft,
@@ -35,6 +37,7 @@ type Props = StaticScreenProps<{ prefill?: SheetSource; sheetId?: string } | und
 export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} } }: Props): ReactNode {
   const strings = useStrings(sheetStrings);
   const navigation = useNavigation();
+  const { isTablet, isLandscape } = useWindowLayout();
   const settings = useSettings();
   const { idGenerator } = useServices();
   const openedSheet = useAppSelector((state) => (sheetId ? selectSheet(state, sheetId) : undefined));
@@ -88,31 +91,41 @@ export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} 
         </ButtonRow>
       }
     >
-      <ScrollColumn key={formKey}>
-        <SegmentedControl
-          label={strings.kind}
-          options={createOptions(strings.kinds)}
-          value={draft.kind}
-          onChange={(kind) => setDraft({ ...draft, kind })}
-        />
-        <SheetTitleField
-          title={draft.title}
-          kind={draft.kind}
-          onChange={(title) => setDraft({ ...draft, title })}
-        />
-        <SheetTextField
-          draft={draft}
-          fault={isEmpty && !hasSubmitted ? null : textFault}
-          onType={setDraft}
-          onRewrite={(rewrittenDraft) => {
-            setDraft(rewrittenDraft);
-            setFormKey(formKey + 1);
-          }}
-        />
-        {!textFault && <ReadingPicker draft={draft} onChange={setDraft} />}
-        <SheetOptionsForm options={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />
-      </ScrollColumn>
+      <View style={styles.columns}>
+        <View style={styles.form}>
+          <ScrollColumn key={formKey}>
+            <SegmentedControl
+              label={strings.kind}
+              options={createOptions(strings.kinds)}
+              value={draft.kind}
+              onChange={(kind) => setDraft({ ...draft, kind })}
+            />
+            <SheetTitleField
+              title={draft.title}
+              kind={draft.kind}
+              onChange={(title) => setDraft({ ...draft, title })}
+            />
+            <SheetTextField
+              draft={draft}
+              fault={isEmpty && !hasSubmitted ? null : textFault}
+              onType={setDraft}
+              onRewrite={(rewrittenDraft) => {
+                setDraft(rewrittenDraft);
+                setFormKey(formKey + 1);
+              }}
+            />
+            {!textFault && <ReadingPicker draft={draft} onChange={setDraft} />}
+            <SheetOptionsForm options={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />
+          </ScrollColumn>
+        </View>
+        {isTablet && isLandscape && <LivePreview draft={textFault ? null : draft} />}
+      </View>
       <DiscardGuard hasUnsavedWork={isEdited && !isSaved} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  form: { flex: 1 },
+});

@@ -6,6 +6,7 @@ import { Button } from '../components/Button';
 import { ResourceView } from '../components/Resource';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
+import { useWindowLayout } from '../components/useWindowLayout';
 import { ExportActions } from '../features/sheets/ExportActions';
 import type { SheetDraft } from '../features/sheets/sheetDraft';
 import { SheetPages } from '../features/sheets/SheetPages';
@@ -19,6 +20,7 @@ export function SheetPreviewScreen({ route }: StaticScreenProps<{ draft: SheetDr
   const { draft } = route.params;
   const strings = useStrings(sheetStrings);
   const navigation = useNavigation();
+  const { contentWidth } = useWindowLayout();
   const resource = useSheetLayout(draft);
   const { isSaved, save } = useSheetSaving(draft);
   return (
@@ -42,13 +44,13 @@ export function SheetPreviewScreen({ route }: StaticScreenProps<{ draft: SheetDr
       <ResourceView resource={resource}>
         {(layout) =>
           layout.pages.length > 0 ? (
-            <SheetPages layout={layout} />
+            <SheetPages layout={layout} pageWidth={contentWidth} />
           ) : (
             <StateView
               icon={FileX}
               title={strings.noPagesTitle}
               message={strings.noPagesMessage}
-              action={{ label: strings.keepEditing, onPress: () => navigation.goBack() }}
+              action={{ label: strings.editSheet, onPress: () => navigation.goBack() }}
             />
           )
         }

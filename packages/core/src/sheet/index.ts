@@ -6,6 +6,7 @@ export * from './sheet';
 export { BASELINE_Y, type Letter, type SheetFont } from './typesetter';
 export { loadSheetCharacters, loadSheetWords, type SheetCharacter } from './sheetCharacters';
 export {
+  findMessageWords,
   findSheetTextFault,
   listDroppedParts,
   moveReadingOverrides,

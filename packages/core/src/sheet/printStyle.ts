@@ -22,12 +22,12 @@ export const PRINT_COLORS = {
   earlierStroke: '#9A9892',
   tracing: '#CDCAC2',
   frame: '#B8583A',
-  guide: '#D9A791',
+  guide: '#D39C85',
 } as const;
 
 export const LINE_STYLES = {
   frame: { color: PRINT_COLORS.frame, lineWidth: 0.25 },
-  guide: { color: PRINT_COLORS.guide, lineWidth: 0.15, dashLength: 0.6 },
+  guide: { color: PRINT_COLORS.guide, lineWidth: 0.18, dashLength: 0.6 },
   band: { color: PRINT_COLORS.guide, lineWidth: 0.18 },
   field: { color: PRINT_COLORS.label, lineWidth: 0.18 },
 } as const satisfies Record<string, LineStyle>;

@@ -1,5 +1,6 @@
 import type { CharacterLibrary, Word } from '../data';
-import { extractHanRuns } from '../text';
+import { SPOKEN_READINGS } from '../dictation';
+import { extractHanCharacters, extractHanRuns } from '../text';
 import type { ReadingOverrides } from './sheetText';
 
 export interface SheetCharacter {
@@ -17,14 +18,19 @@ export async function loadSheetCharacters(
   overrides: ReadingOverrides,
   library: CharacterLibrary,
 ): Promise<SheetCharacter[]> {
-  const codes = extractHanRuns(text).flat();
+  const codes = extractHanCharacters(text);
   const [contextReadings, characters] = await Promise.all([
     library.annotateText(text),
     Promise.all(codes.map(library.loadCharacter)),
   ]);
   return codes.map((code, index) => {
     const reading = overrides[index] ?? contextReadings[index];
-    const choices = new Set([...(characters[index]?.pinyin ?? []), contextReadings[index], reading]);
+    const choices = new Set([
+      ...(characters[index]?.pinyin ?? []),
+      ...(SPOKEN_READINGS[code] ?? []),
+      contextReadings[index],
+      reading,
+    ]);
     choices.delete('');
     return { code, reading, readingChoices: [...choices], hasStrokeData: Boolean(characters[index]?.glyph) };
   });

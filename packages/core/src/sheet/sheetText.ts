@@ -1,3 +1,4 @@
+import { parseWordList, type Phrase } from '../dictation';
 import { extractHanCharacters, extractHanRuns } from '../text';
 import { MAX_SHEET_CHARACTER_COUNT, MAX_SHEET_WORD_LENGTH, type SheetOptions } from './sheet';
 
@@ -33,6 +34,18 @@ export function listDroppedParts(text: string, kind: SheetKind): string[] {
     .replace(/[^\0-\x7F]/gu, (character) => (extractHanCharacters(character).length > 0 ? ' ' : character))
     .split(/\s+/);
   return [...new Set(parts)].filter((part) => !INVISIBLE_TEXT.test(part));
+}
+
+/**
+ * The words of `text` when it holds more than a plain list: a greeting, numbering in Han numerals or bracketed
+ * pinyin. Otherwise null.
+ */
+export function findMessageWords(text: string): readonly Phrase[] | null {
+  const parsedList = parseWordList(text);
+  if (parsedList.status !== 'ok' || parsedList.words.length === 0) return null;
+  const { words } = parsedList;
+  const hasPinyin = words.some(({ pinyinNotes }) => pinyinNotes.length > 0);
+  return hasPinyin || words.length !== extractHanRuns(text).length ? words : null;
 }
 
 /** The Han characters of `text` that fit the limit. A `words` sheet keeps only whole words. */

@@ -1,5 +1,5 @@
 import { loadSheetCharacters, type SheetCharacter } from '@inkgrid/core';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { useResource } from '../../components/Resource';
@@ -14,8 +14,9 @@ import { colors, radii, spacing } from '../../theme/tokens';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
 import { replaceReading, type SheetDraft } from './sheetDraft';
 import { summarizeParts } from './summarizeParts';
+import { useLatestValue } from './useLatestValue';
 
-const MIN_TILE_WIDTH = 52;
+const MIN_TILE_WIDTH = 50;
 
 interface TileProps {
   character: SheetCharacter;
@@ -79,9 +80,7 @@ export function ReadingPicker({ draft, onChange }: Props): ReactNode {
   const resource = useResource(
     useCallback(() => loadSheetCharacters(text, readings, library), [text, readings, library]),
   );
-  // The previous tiles stay while the next ones load, so that the form does not jump on each keystroke.
-  const [characters, setCharacters] = useState<readonly SheetCharacter[]>([]);
-  if (resource.status === 'ready' && resource.value !== characters) setCharacters(resource.value);
+  const characters = useLatestValue(resource) ?? [];
   if (resource.status === 'error') return <LoadErrorView onRetry={resource.retry} />;
 
   const missingCodes = new Set(

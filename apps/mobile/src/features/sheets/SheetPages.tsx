@@ -5,7 +5,6 @@ import Svg from 'react-native-svg';
 import { Notice } from '../../components/Notice';
 import { Column } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useWindowLayout } from '../../components/useWindowLayout';
 import { ZoomableView } from '../../components/ZoomableView';
 import { sheetStrings } from '../../locales/sheets';
 import { useStrings } from '../../locales/stringTable';
@@ -37,10 +36,14 @@ function PagePreview({ page, label, width }: { page: SheetPage; label: string; w
   );
 }
 
+interface Props {
+  layout: SheetLayout;
+  pageWidth: number;
+}
+
 /** The pages of a sheet. Only those near the screen are drawn. */
-export function SheetPages({ layout: { pages, omittedTitleParts } }: { layout: SheetLayout }): ReactNode {
+export function SheetPages({ layout: { pages, omittedTitleParts }, pageWidth }: Props): ReactNode {
   const strings = useStrings(sheetStrings);
-  const { contentWidth } = useWindowLayout();
   return (
     <FlatList
       data={pages}
@@ -62,7 +65,7 @@ export function SheetPages({ layout: { pages, omittedTitleParts } }: { layout: S
         <PagePreview
           page={page}
           label={strings.pageLabel(index + 1, pages.length, page.blocks.map(({ text }) => text).join(' '))}
-          width={contentWidth}
+          width={pageWidth}
         />
       )}
     />

@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { sheetStrings } from '../../locales/sheets';
 import { useStrings } from '../../locales/stringTable';
+import { MessageWordsOffer } from './MessageWordsOffer';
 import { appendSource, replaceText, truncateDraft, type SheetDraft, type TextFault } from './sheetDraft';
 import { SourcePicker } from './SourcePicker';
 import { summarizeParts } from './summarizeParts';
@@ -33,7 +34,7 @@ interface Props {
   draft: SheetDraft;
   fault: TextFault | null;
   onType: (draft: SheetDraft) => void;
-  /** Called when a button changes the text. The parent then remounts the fields, which shows the new text. */
+  /** Called when a button changes the text. The parent then remounts the field, which shows the new text. */
   onRewrite: (draft: SheetDraft) => void;
 }
 
@@ -56,6 +57,10 @@ export function SheetTextField({ draft, fault, onType, onRewrite }: Props): Reac
         defaultValue={draft.text}
         onChangeText={(text) => onType(replaceText(draft, text))}
       />
+      {droppedParts.length > 0 && (
+        <Notice tone="info" message={strings.droppedParts(summarizeParts(droppedParts))} />
+      )}
+      {kind === 'words' && <MessageWordsOffer draft={draft} onRewrite={onRewrite} />}
       {fault?.type === 'tooManyCharacters' || fault?.type === 'textTooLong' ? (
         <Button
           variant="secondary"
@@ -70,9 +75,6 @@ export function SheetTextField({ draft, fault, onType, onRewrite }: Props): Reac
           label={strings.addFromList}
           onPress={() => setIsPickerOpen(true)}
         />
-      )}
-      {droppedParts.length > 0 && (
-        <Notice tone="info" message={strings.droppedParts(summarizeParts(droppedParts))} />
       )}
       {isPickerOpen && (
         <SourcePicker

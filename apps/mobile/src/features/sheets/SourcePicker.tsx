@@ -6,6 +6,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { sheetStrings } from '../../locales/sheets';
 import { useStrings } from '../../locales/stringTable';
+import { textbookStrings } from '../../locales/textbook';
 import { useAppSelector } from '../appState/hooks';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
 import { selectFavorites } from '../favorites/favoritesSlice';
@@ -61,6 +62,7 @@ function ChoiceGroup({
 /** Offers the current lesson's lists, the favourites and the profile's own word lists. */
 export function SourcePicker({ onSelect, onClose }: Props): ReactNode {
   const strings = useStrings(sheetStrings);
+  const { listTypes } = useStrings(textbookStrings);
   const library = useCharacterLibrary();
   const lessonId = useAppSelector(selectCurrentLesson);
   const favorites = useAppSelector(selectFavorites);
@@ -72,11 +74,11 @@ export function SourcePicker({ onSelect, onClose }: Props): ReactNode {
     if (!lesson) return [];
     const { title, writing, recognition, words } = lesson;
     return [
-      { label: strings.listTypes.writing, source: { title, items: writing } },
-      { label: strings.listTypes.recognition, source: { title, items: recognition } },
-      { label: strings.listTypes.words, source: { title, words } },
+      { label: listTypes.writing, source: { title, items: writing } },
+      { label: listTypes.recognition, source: { title, items: recognition } },
+      { label: listTypes.words, source: { title, words } },
     ].filter(hasEntries);
-  }, [library, lessonId, strings]);
+  }, [library, lessonId, listTypes]);
   const lessonResource = useResource(loadLessonChoices);
 
   const ownChoices = [{ title: strings.favorites, items: favorites }, ...wordLists]

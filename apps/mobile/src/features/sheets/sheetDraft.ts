@@ -41,6 +41,11 @@ export function createDraft(id: string, { grid, leftHanded }: Settings, source?:
   return source ? appendSource(draft, source) : draft;
 }
 
+/** Exactly one for each Han character. A stored sheet may have fewer. */
+function listOverrides({ text, readings }: SheetDraft): (string | null)[] {
+  return extractHanCharacters(text).map((_, index) => readings[index] ?? null);
+}
+
 /** An item as a word of its own, or on a `words` sheet as the word that it is taught in. */
 function convertItem(
   { code, reading, word }: ListItem,
@@ -61,7 +66,10 @@ export function appendSource(draft: SheetDraft, source: SheetSource): SheetDraft
     ...draft,
     title: draft.title || source.title,
     text: [draft.text.trimEnd(), ...words.map(({ text }) => text)].join(' ').trimStart(),
-    readings: [...draft.readings, ...words.flatMap(({ pinyin }) => pinyin.map((reading) => reading || null))],
+    readings: [
+      ...listOverrides(draft),
+      ...words.flatMap(({ pinyin }) => pinyin.map((reading) => reading || null)),
+    ],
   };
 }
 
@@ -74,9 +82,8 @@ export function truncateDraft(draft: SheetDraft): SheetDraft {
 }
 
 export function replaceReading(draft: SheetDraft, characterIndex: number, reading: string): SheetDraft {
-  const readings = extractHanCharacters(draft.text).map((_, index) =>
-    index === characterIndex ? reading : (draft.readings[index] ?? null),
-  );
+  const readings = listOverrides(draft);
+  readings[characterIndex] = reading;
   return { ...draft, readings };
 }
 

@@ -1,26 +1,22 @@
-import { createSheetFileName, DAY_MS, type SheetLayout } from '@inkgrid/core';
+import { createSheetFileName, type SheetLayout } from '@inkgrid/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { AppServices } from '../../services/appServices';
+import { deleteExpiredFiles } from '../../services/deleteExpiredFiles';
 import { useServices } from '../../services/ServicesContext';
+import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { requirePdfModule } from './requirePdfModule';
 
-/** A print job or a chat app may read a PDF long after its dialog has closed. */
-const TEMPORARY_FILE_LIFETIME_MS = DAY_MS;
 const YIELD_INTERVAL_MS = 40;
 
 type Destination = 'printer' | 'shareSheet';
 type FailureReason = 'creationFailed' | 'diskFull' | 'sharingUnavailable';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle' }
   | { status: 'creating'; fraction: number }
   | { status: 'printRefused' }
   | { status: 'failed'; reason: FailureReason };
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Reports progress and lets the screen render between pages, at most once in `YIELD_INTERVAL_MS`. */
 async function createPdfBytes(
@@ -42,11 +38,10 @@ async function createPdfBytes(
 async function writeTemporaryFile(
   fileName: string,
   bytes: Uint8Array,
-  { temporaryFileStore, clock }: AppServices,
+  services: AppServices,
 ): Promise<string> {
-  // A failed cleanup must not stop the export, and the next export repeats it.
-  await temporaryFileStore.deleteFilesOlderThan(clock.now() - TEMPORARY_FILE_LIFETIME_MS).catch(() => {});
-  const file = await temporaryFileStore.createFile(fileName);
+  await deleteExpiredFiles(services);
+  const file = await services.temporaryFileStore.createFile(fileName);
   await file.appendBytes(bytes);
   return file.close();
 }

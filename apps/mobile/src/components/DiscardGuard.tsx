@@ -1,12 +1,12 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Dialog } from '../../components/Dialog';
-import { sheetStrings } from '../../locales/sheets';
-import { useStrings } from '../../locales/stringTable';
+import { discardStrings } from '../locales/discard';
+import { useStrings } from '../locales/stringTable';
+import { Dialog } from './Dialog';
 
 /** Asks before the screen is left while `hasUnsavedWork`. */
 export function DiscardGuard({ hasUnsavedWork }: { hasUnsavedWork: boolean }): ReactNode {
-  const strings = useStrings(sheetStrings);
+  const strings = useStrings(discardStrings);
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedWork, ({ data }) => setBlockedAction(data.action));
@@ -14,8 +14,8 @@ export function DiscardGuard({ hasUnsavedWork }: { hasUnsavedWork: boolean }): R
   return (
     <Dialog
       isDestructive
-      title={strings.discardTitle}
-      message={strings.discardMessage}
+      title={strings.title}
+      message={strings.message}
       confirmLabel={strings.discard}
       cancelLabel={strings.keepEditing}
       onCancel={() => setBlockedAction(null)}
