@@ -11,8 +11,8 @@ import {
   timestampSchema,
 } from '../../store/fieldSchemas';
 
-/** Above 64 strokes of the longest ink, and low enough that a page of records stays under 512 KB. */
-const MAX_ENCODED_STROKES_LENGTH = 14_500;
+/** Above 50 strokes of the longest encoded ink, and low enough that a page of records stays under 512 KB. */
+const MAX_ENCODED_STROKES_LENGTH = 14_000;
 
 /** The position of a finished attempt in its profile's history, from 1. It locates the attempt's record. */
 export const attemptNumberSchema = z.int().positive();
