@@ -1,4 +1,3 @@
-import svgpath from 'svgpath';
 import { describe, expect, it } from 'vitest';
 
 import { findGlyphFaults } from './findGlyphFaults';
@@ -58,7 +57,10 @@ describe('findGlyphFaults', () => {
   });
 
   it('reports an outline that leaves the box', () => {
-    const outlinePath = svgpath(strokes[3].outlinePath).translate(100, 0).toString();
+    const outlinePath = strokes[3].outlinePath.replace(
+      /(\d+) (\d+)/g,
+      (_, x, y) => `${Number(x) + 100} ${y}`,
+    );
     const median = strokes[3].median.map(([x, y]) => [x + 100, y]);
 
     expect(findFaultsAfterChange(3, { outlinePath, median })).toEqual([
