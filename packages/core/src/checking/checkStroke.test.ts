@@ -113,6 +113,12 @@ describe('shape', () => {
     expect(check(VERTICAL, VERTICAL_HOOK, { strokeKinds: ['竖钩'] })).toEqual(ACCEPTED);
   });
 
+  it('names the missing hook of 横钩, which only the stroke name tells from a turn', () => {
+    const verdict = check('200,300 800,300 730,390', '200,300 800,300', { strokeKinds: ['横钩'] });
+
+    expect(verdict).toEqual(createExpectedRejection('end', { type: 'missingHook' }));
+  });
+
   it('does not require a hook that the median has and the stroke name lacks', () => {
     expect(check(VERTICAL_HOOK, VERTICAL, { strokeKinds: ['竖'] })).toEqual(ACCEPTED);
   });

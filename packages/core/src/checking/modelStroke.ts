@@ -54,7 +54,8 @@ function isHook(previousLeg: Segment, { heading, length }: Segment, strokeLength
   return (heading < -MAX_HORIZONTAL_TILT || runsBack) && length <= MAX_HOOK_FRACTION * strokeLength;
 }
 
-function findCorners(shape: StrokeShape): Corner[] {
+/** The hook of 横钩 descends like the second leg of 横折, so only `kind` tells them apart. */
+function findCorners(shape: StrokeShape, kind: StrokeKind | undefined): Corner[] {
   const legs = findLegs(shape);
   return legs
     .slice(1)
@@ -62,7 +63,7 @@ function findCorners(shape: StrokeShape): Corner[] {
       point: leg.start,
       incomingHeading: legs[index].heading,
       outgoingHeading: leg.heading,
-      isHook: index === legs.length - 2 && isHook(legs[index], leg, shape.length),
+      isHook: index === legs.length - 2 && (kind === '横钩' || isHook(legs[index], leg, shape.length)),
     }))
     .filter(({ incomingHeading, outgoingHeading, isHook: endsInHook }) => {
       // A hook that follows a curve, as in 竖弯钩, turns less sharply than a corner.
@@ -109,9 +110,10 @@ function isCompoundKind(kind: StrokeKind | undefined): boolean {
 
 export function analyzeModelStroke(input: CheckInput, strokeIndex: number): ModelStroke {
   const shape = analyzeStroke(input.medians[strokeIndex]);
+  const kind = input.strokeKinds?.[strokeIndex];
   return {
     ...shape,
-    corners: findCorners(shape).filter((corner) => !isFlourish(input, strokeIndex, corner)),
-    isPlain: !isCompoundKind(input.strokeKinds?.[strokeIndex]) && isStraight(shape),
+    corners: findCorners(shape, kind).filter((corner) => !isFlourish(input, strokeIndex, corner)),
+    isPlain: !isCompoundKind(kind) && isStraight(shape),
   };
 }
