@@ -16,6 +16,9 @@ const POINTS_PER_MILLIMETER = 72 / 25.4;
 const OUTLINE_FORM_BOX = [-999, -999, 2999, 1999];
 const GROUP_FORM_BOX = [-9, -9, PAGE_WIDTH, PAGE_HEIGHT];
 
+/** Deflate's fixed cost for each stream outweighs the few bytes that it saves on a shorter one. */
+const MIN_COMPRESSED_LENGTH = 280;
+
 /** The forms that one content stream draws, by resource name. */
 type FormRefs = Record<string, PDFRef>;
 
@@ -60,14 +63,15 @@ export function createContentWriter(context: PDFContext): (page: SheetPage) => P
 
   function registerForm(source: string | readonly Mark[]): PDFRef {
     const formRefs: FormRefs = {};
+    const isOutline = typeof source === 'string';
+    const operators = isOutline ? `${convertPath(source)}f` : writeMarks(source, formRefs);
+    const entries = isOutline
+      ? { Subtype: 'Form', BBox: OUTLINE_FORM_BOX }
+      : { Subtype: 'Form', BBox: GROUP_FORM_BOX, Resources: { XObject: formRefs } };
     const stream =
-      typeof source === 'string'
-        ? context.flateStream(`${convertPath(source)}f`, { Subtype: 'Form', BBox: OUTLINE_FORM_BOX })
-        : context.flateStream(writeMarks(source, formRefs), {
-            Subtype: 'Form',
-            BBox: GROUP_FORM_BOX,
-            Resources: { XObject: formRefs },
-          });
+      operators.length < MIN_COMPRESSED_LENGTH
+        ? context.stream(operators, entries)
+        : context.flateStream(operators, entries);
     const ref = context.register(stream);
     forms.set(source, ref);
     return ref;
