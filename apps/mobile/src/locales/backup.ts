@@ -33,9 +33,10 @@ export const backupStrings = defineStrings({
       wordListCount: (count: number) => `${count} 份词语表`,
       sheetCount: (count: number) => `${count} 份字帖`,
     },
+    countSeparator: '，',
     noRecords: '还没有记录',
     addedOnly: '恢复只会添加，不会改动手机上已有的学习者。',
-    sameName: '手机上已有同名的学习者，恢复后两位都会保留。',
+    sameName: '已有同名的学习者，两位都会保留。',
     confirm: '恢复',
     restoredTitle: (count: number) => `已恢复 ${count} 位学习者`,
     restoredMessage: '点首页右上角的头像，就能切换学习者。',
@@ -67,7 +68,8 @@ export const backupStrings = defineStrings({
     restoreMessage:
       'Choose a backup that Inkgrid made. Its profiles are added, and nothing on this phone is overwritten.',
     pick: 'Choose a backup file',
-    sizeLimit: (megabytes) => `A backup can be up to ${megabytes} MB, more than six years of practice need.`,
+    sizeLimit: (megabytes) =>
+      `A backup can be up to ${megabytes} MB, which is ample for six years of practice.`,
     tasks: { creating: 'Making the backup', inspecting: 'Checking the file', restoring: 'Restoring' },
     keepOpen: 'Keep Inkgrid open.',
     wait: 'Please wait until this has finished.',
@@ -84,6 +86,7 @@ export const backupStrings = defineStrings({
       wordListCount: (count) => formatCount(count, 'word list'),
       sheetCount: (count) => formatCount(count, 'sheet'),
     },
+    countSeparator: ', ',
     noRecords: 'Nothing recorded yet',
     addedOnly: 'Restoring only adds profiles. Those on this phone stay as they are.',
     sameName: 'This phone already has a profile of the same name. Both will be kept.',
@@ -91,7 +94,7 @@ export const backupStrings = defineStrings({
     restoredTitle: (count) => `Restored ${formatCount(count, 'profile')}`,
     restoredMessage: 'To switch profile, tap the avatar at the top of Home.',
     backUpFailed: 'Could not back up',
-    restoreFailed: 'Nothing was restored or changed',
+    restoreFailed: 'Nothing was changed',
     failures: ({ megabytes, profileCount }) => ({
       foreign: 'This file is not an Inkgrid backup. A backup’s name usually starts with inkgrid-backup.',
       truncated: 'The file is incomplete. Send or download it again.',

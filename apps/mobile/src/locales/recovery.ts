@@ -3,7 +3,7 @@ import { defineStrings } from './stringTable';
 export const recoveryStrings = defineStrings({
   zh: {
     crashTitle: '这一页出了问题',
-    crashMessage: '已经保存的练习记录都还在，回到首页就能继续。',
+    crashMessage: '存好的记录都还在，回首页就能继续。',
     backToHome: '回到首页',
     parts: {
       profiles: '学习者资料',
@@ -16,7 +16,8 @@ export const recoveryStrings = defineStrings({
       definitions: '在线释义',
     },
     unreadableTitle: '有些内容没有读出来',
-    unreadableMessage: (parts: string[]) => `暂时读不出${parts.join('、')}。原来的内容都还在，可以照常练字。`,
+    unreadableMessage: (parts: string[]) =>
+      `暂时读不出${parts.join('、')}。内容没有被删除，新写的也会照常保存。`,
     failedWriteTitle: '刚才的内容还没存上',
     failedWriteMessage: '手机可能没有空间了。请先别退出墨格，清理一些空间后再重试。',
     retryFailed: '还是不行。',
@@ -42,7 +43,7 @@ export const recoveryStrings = defineStrings({
     },
     unreadableTitle: 'Some data could not be read',
     unreadableMessage: (parts) =>
-      `Missing for now: ${parts.join(', ')}. Nothing has been deleted, and you can keep practising.`,
+      `Missing for now: ${parts.join(', ')}. Nothing has been deleted, and new work is still saved.`,
     failedWriteTitle: 'Your latest work is not saved',
     failedWriteMessage: 'The phone may be full. Keep Inkgrid running, free some space, then retry.',
     retryFailed: 'That did not work.',

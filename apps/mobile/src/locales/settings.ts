@@ -16,7 +16,7 @@ export const settingsStrings = defineStrings({
     inkColor: '笔迹颜色',
     inkColors: { black: '墨黑', blue: '深蓝', green: '墨绿', purple: '紫色', brown: '棕色' },
     switches: {
-      leftHanded: { title: '左手写字', subtitle: '按钮和提示换到另一边，字和笔顺不变' },
+      leftHanded: { title: '左手写字', subtitle: '按钮和提示换边，字不变' },
       lenientPlacement: { title: '位置宽松一些', subtitle: '不看范字时，写得稍偏也算对' },
       soundEnabled: { title: '声音', subtitle: '听写时自动读出来' },
       hapticsEnabled: { title: '振动', subtitle: '写对一笔，轻轻振一下' },
@@ -49,7 +49,7 @@ export const settingsStrings = defineStrings({
     inkColor: 'Stroke colour',
     inkColors: { black: 'Black', blue: 'Blue', green: 'Green', purple: 'Purple', brown: 'Brown' },
     switches: {
-      leftHanded: { title: 'Left-handed layout', subtitle: 'Controls swap sides; characters do not' },
+      leftHanded: { title: 'Left-handed layout', subtitle: 'Mirrors the controls only' },
       lenientPlacement: {
         title: 'Lenient placement',
         subtitle: 'With the model hidden, strokes may sit slightly off',

@@ -19,13 +19,14 @@ export function BackupScreen(): ReactNode {
   const common = useStrings(commonStrings);
   const navigation = useNavigation();
   const { state, shareBackup, pickBackup, confirmRestore, cancelRestore } = useBackup();
-  const [isFirstRun] = useState(useAppSelector(selectActiveProfileId) === null);
-  const isRestored = state.status === 'restored';
+  const hasProfile = useAppSelector(selectActiveProfileId) !== null;
+  const [isFirstRun] = useState(!hasProfile);
+  const isFirstRunFinished = isFirstRun && hasProfile && state.status !== 'running';
 
   // The first profile removes First run from the stack, which leaves no route to go back to.
   useEffect(() => {
-    if (isFirstRun && isRestored) navigation.reset({ routes: [{ name: 'Tabs' }] });
-  }, [isFirstRun, isRestored, navigation]);
+    if (isFirstRunFinished) navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }, [isFirstRunFinished, navigation]);
 
   function renderContent(): ReactNode {
     switch (state.status) {

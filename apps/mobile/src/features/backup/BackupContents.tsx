@@ -28,7 +28,7 @@ function ProfileRow({ profile }: { profile: BackupProfileSummary }): ReactNode {
     <Row
       leading={<Avatar name={profile.name} />}
       title={profile.name}
-      subtitle={`${formatSchooling(profile)}\n${counts.join(' · ') || strings.noRecords}`}
+      subtitle={`${formatSchooling(profile)}\n${counts.join(strings.countSeparator) || strings.noRecords}`}
     />
   );
 }

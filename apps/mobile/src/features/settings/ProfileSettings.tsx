@@ -5,9 +5,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import Move from 'lucide-react-native/icons/move';
 import Palette from 'lucide-react-native/icons/palette';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import SquareAsterisk from 'lucide-react-native/icons/square-asterisk';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
+import { Icon } from '../../components/Icon';
 import { Row, RowGroup } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -22,6 +24,8 @@ import { SettingPreview } from './SettingPreview';
 import { updateSettings } from './settingsSlice';
 import { useSettings } from './useSettings';
 
+const GRID_ICONS = { mi: SquareAsterisk, tian: Grid2x2 };
+const GRID_ICON_SIZE = 36;
 const SWITCHES = [
   { name: 'leftHanded', icon: Hand },
   { name: 'lenientPlacement', icon: Move },
@@ -52,7 +56,7 @@ export function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
             title={strings.grid}
             labels={common.grids}
             hints={strings.gridHints}
-            renderPreview={(grid) => <SettingPreview grid={grid} />}
+            renderPreview={(grid) => <Icon shape={GRID_ICONS[grid]} color="accent" size={GRID_ICON_SIZE} />}
             value={settings.grid}
             onChange={(grid) => dispatch(updateSettings({ grid }))}
           />
@@ -61,9 +65,7 @@ export function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
             title={strings.mode}
             labels={common.modes}
             hints={strings.modeHints}
-            renderPreview={(mode) => (
-              <SettingPreview grid={settings.grid} inkColor={settings.inkColor} mode={mode} />
-            )}
+            renderPreview={(mode) => <SettingPreview inkColor={settings.inkColor} mode={mode} />}
             value={settings.mode}
             onChange={(mode) => dispatch(updateSettings({ mode }))}
           />
@@ -71,7 +73,7 @@ export function ProfileSettings({ profile }: { profile: Profile }): ReactNode {
             icon={Palette}
             title={strings.inkColor}
             labels={strings.inkColors}
-            renderPreview={(inkColor) => <SettingPreview grid={settings.grid} inkColor={inkColor} />}
+            renderPreview={(inkColor) => <SettingPreview inkColor={inkColor} />}
             value={settings.inkColor}
             onChange={(inkColor) => dispatch(updateSettings({ inkColor }))}
           />
