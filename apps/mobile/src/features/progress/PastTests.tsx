@@ -9,6 +9,7 @@ import { useStrings } from '../../locales/stringTable';
 import { useAppSelector } from '../appState/hooks';
 import { useDateFormatter } from '../history/useDateFormatter';
 import { selectPastTests } from '../tests/testsSlice';
+import { useTestSourceName } from '../tests/useTestSourceName';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 20;
@@ -17,6 +18,7 @@ export function PastTests(): ReactNode {
   const strings = useStrings(progressStrings);
   const navigation = useNavigation();
   const formatDate = useDateFormatter();
+  const getSourceName = useTestSourceName();
   const tests = useAppSelector(selectPastTests);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
@@ -34,7 +36,7 @@ export function PastTests(): ReactNode {
           <Row
             key={id}
             icon={ClipboardCheck}
-            title={source.type}
+            title={getSourceName(source)}
             subtitle={formatDate(createdAt)}
             value={`${correct}/${items.length}`}
             onPress={() => navigation.navigate('TestResult', { testId: id })}
