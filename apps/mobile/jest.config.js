@@ -15,7 +15,7 @@ function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/dev/testing/resolveModule.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],

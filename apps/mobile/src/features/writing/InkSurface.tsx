@@ -1,22 +1,12 @@
-import { BOX_SIZE, type Point, type TimedPoint } from '@inkgrid/core';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, PointerType, type TouchData } from 'react-native-gesture-handler';
-import { ReduceMotion, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { AnimatedPath } from '../../components/glyph/AnimatedPath';
 import { GlyphBox } from '../../components/glyph/GlyphBox';
 import { INK_PROPS } from '../../components/glyph/paths';
-import { createTrack, extendTrack, getTrackPath, type PointerTrack } from './pointerTracks';
-
-/** react-native-svg keeps the previous shape when `d` becomes empty; a lone move draws nothing. */
-const EMPTY_PATH = 'M0 0';
-/** Lifted ink stays this long, until React has drawn the verdict in its place. */
-const HANDOVER_FADE = { duration: 160, reduceMotion: ReduceMotion.Never };
-/** For this long after a stylus stroke, a touch that lands first is taken for the palm. */
-const PALM_WINDOW_MS = 5000;
-
-export type StrokeHandler = (points: readonly TimedPoint[], isUncertain: boolean) => void;
+import { createInkGesture, EMPTY_PATH, type StrokeHandler } from './createInkGesture';
+import type { PointerTrack } from './pointerTracks';
 
 interface Props {
   size: number;
@@ -24,11 +14,6 @@ interface Props {
   color: string;
   onStroke: StrokeHandler;
   onTouchStart?: () => void;
-}
-
-function convertToBoxPoint(touch: TouchData, size: number): Point {
-  'worklet';
-  return [Math.round((touch.x / size) * BOX_SIZE), Math.round((touch.y / size) * BOX_SIZE)];
 }
 
 /** Captures strokes and draws them on the UI thread. React hears of a stroke only when it lifts. */
@@ -39,61 +24,20 @@ export function InkSurface({ size, label, color, onStroke, onTouchStart }: Props
   const liftedPath = useSharedValue(EMPTY_PATH);
   const liftedOpacity = useSharedValue(0);
 
-  const gesture = useMemo(() => {
-    function setTracks(nextTracks: PointerTrack[]): void {
-      'worklet';
-      tracks.set(nextTracks);
-      livePath.set(EMPTY_PATH + nextTracks.map(getTrackPath).join(''));
-    }
-
-    function extendTracks(touches: TouchData[]): void {
-      'worklet';
-      const current = tracks.get();
-      for (const touch of touches) {
-        const track = current.find(({ pointerId }) => pointerId === touch.id);
-        if (track) extendTrack(current, track, convertToBoxPoint(touch, size), Date.now());
-      }
-      setTracks(current);
-    }
-
-    function removeTracks(touches: TouchData[]): PointerTrack[] {
-      'worklet';
-      const ended = tracks.get().filter(({ pointerId }) => touches.some(({ id }) => id === pointerId));
-      setTracks(tracks.get().filter((track) => !ended.includes(track)));
-      return ended;
-    }
-
-    return Gesture.Pan()
-      .withTestId('ink')
-      .minDistance(0)
-      .shouldCancelWhenOutside(false)
-      .onTouchesDown(({ changedTouches, pointerType }) => {
-        const now = Date.now();
-        const isPalm =
-          pointerType !== PointerType.STYLUS &&
-          tracks.get().length === 0 &&
-          now - lastStylusTime.get() < PALM_WINDOW_MS;
-        const landed = changedTouches.map((touch) =>
-          createTrack(touch.id, convertToBoxPoint(touch, size), now, isPalm),
-        );
-        setTracks([...tracks.get(), ...landed]);
-        if (onTouchStart) scheduleOnRN(onTouchStart);
-      })
-      .onTouchesMove(({ changedTouches }) => extendTracks(changedTouches))
-      .onTouchesUp(({ changedTouches, pointerType }) => {
-        if (pointerType === PointerType.STYLUS) lastStylusTime.set(Date.now());
-        extendTracks(changedTouches);
-        for (const track of removeTracks(changedTouches)) {
-          liftedPath.set(getTrackPath(track));
-          liftedOpacity.set(1);
-          liftedOpacity.set(withTiming(0, HANDOVER_FADE));
-          scheduleOnRN(onStroke, track.points, track.isUncertain);
-        }
-      })
-      .onTouchesCancelled(({ changedTouches }) => {
-        removeTracks(changedTouches);
-      });
-  }, [size, onStroke, onTouchStart, tracks, lastStylusTime, livePath, liftedPath, liftedOpacity]);
+  const gesture = useMemo(
+    () =>
+      createInkGesture({
+        size,
+        onStroke,
+        onTouchStart,
+        tracks,
+        lastStylusTime,
+        livePath,
+        liftedPath,
+        liftedOpacity,
+      }),
+    [size, onStroke, onTouchStart, tracks, lastStylusTime, livePath, liftedPath, liftedOpacity],
+  );
 
   const liveProps = useAnimatedProps(() => ({ d: livePath.get() }));
   const liftedProps = useAnimatedProps(() => ({ d: liftedPath.get(), strokeOpacity: liftedOpacity.get() }));

@@ -11,7 +11,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { inkColors } from '../../theme/tokens';
 import type { AttemptOptions } from '../history/attemptThunks';
 import { useSettings } from '../settings/useSettings';
-import type { StrokeHandler } from './InkSurface';
+import type { StrokeHandler } from './createInkGesture';
 import { useAttemptRecorder } from './useAttemptRecorder';
 
 /** The finished character stays on the grid this long. */
