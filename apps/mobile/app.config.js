@@ -8,4 +8,5 @@ module.exports = {
   platforms: ['ios', 'android'],
   ios: { bundleIdentifier: 'app.inkgrid', supportsTablet: true },
   android: { package: 'app.inkgrid' },
+  plugins: [require.resolve('./plugins/withAsyncStorageSize')],
 };
