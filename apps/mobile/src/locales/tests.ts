@@ -17,7 +17,8 @@ export const testStrings = defineStrings({
     tooFewCharacters: (count: number, minimum: number) =>
       `这里只有 ${count} 个字，测验至少要 ${minimum} 个。可以直接听写。`,
     countLabel: '题数',
-    countHint: (count: number) => `从 ${count} 个字里随机抽取`,
+    presetsLabel: '常用题数',
+    countHint: (count: number) => `从 ${count} 个字里抽`,
     start: '开始测验',
     dictateInstead: (count: number) => `听写这 ${count} 个字`,
     unfinishedTitle: '上次的测验还没做完',
@@ -47,7 +48,8 @@ export const testStrings = defineStrings({
     tooFewCharacters: (count, minimum) =>
       `This has only ${formatCount(count, 'character')}, and a test needs ${minimum}. You can do a dictation instead.`,
     countLabel: 'Questions',
-    countHint: (count) => `Drawn at random from ${count} characters`,
+    presetsLabel: 'Usual question counts',
+    countHint: (count) => `Out of ${count}`,
     start: 'Start test',
     dictateInstead: (count) => `Dictation of ${formatCount(count, 'character')}`,
     unfinishedTitle: 'Unfinished test',

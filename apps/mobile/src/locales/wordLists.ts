@@ -17,7 +17,7 @@ export const wordListStrings = defineStrings({
     deleteMessage: '练习记录和收藏不受影响。',
 
     messageLabel: '老师发的词语',
-    messagePlaceholder: '1.看见 2.哪里，那边、头顶；眼睛',
+    messagePlaceholder: '例如：1.看见 2.哪里，那边、头顶',
     messageHint: '长按粘贴整条消息即可。多音字可以在括号里注音，如：长（zhǎng）大。',
     findWords: '找出词语',
     messageTooLong: '内容太长了，请只粘贴有词语的那一段。',
@@ -53,7 +53,7 @@ export const wordListStrings = defineStrings({
     deleteMessage: 'Your history and favourites stay.',
 
     messageLabel: 'The teacher’s words',
-    messagePlaceholder: '1.看见 2.哪里，那边、头顶；眼睛',
+    messagePlaceholder: 'For example: 1.看见 2.哪里，那边',
     messageHint: 'Press and hold to paste the whole message. Pinyin in brackets sets a reading: 长(zhǎng)大.',
     findWords: 'Find words',
     messageTooLong: 'This is too long. Paste only the part with the words.',

@@ -25,10 +25,10 @@ export function WordListEditorScreen({
   }));
   const [name, setName] = useState(initialFields.name);
   const [draft, setDraft] = useState(initialFields.draft);
-  // Null on the confirmation step.
-  const [message, setMessage] = useState(wordList ? null : '');
+  const [step, setStep] = useState<'message' | 'confirmation'>(wordList ? 'confirmation' : 'message');
+  const [message, setMessage] = useState('');
   const [savedId, setSavedId] = useState<string | null>(null);
-  const isChanged = name !== initialFields.name || draft !== initialFields.draft || Boolean(message?.trim());
+  const isChanged = name !== initialFields.name || draft !== initialFields.draft || message.trim() !== '';
   const title = wordList ? strings.edit : strings.create;
 
   // Leaves after the render in which the guard has let go.
@@ -41,7 +41,8 @@ export function WordListEditorScreen({
 
   function confirmDraft(nextDraft: Draft): void {
     setDraft(nextDraft);
-    setMessage(null);
+    setMessage('');
+    setStep('confirmation');
   }
 
   function saveDraft(): void {
@@ -51,14 +52,14 @@ export function WordListEditorScreen({
 
   return (
     <>
-      {message === null ? (
+      {step === 'confirmation' ? (
         <ConfirmationStep
           title={title}
           name={name}
           draft={draft}
           onChangeName={setName}
           onToggleWord={(word) => setDraft((previous) => toggleWord(previous, word))}
-          onAddWords={() => setMessage('')}
+          onAddWords={() => setStep('message')}
           onSave={saveDraft}
         />
       ) : (
@@ -68,7 +69,7 @@ export function WordListEditorScreen({
           message={message}
           onChangeMessage={setMessage}
           onAdd={confirmDraft}
-          onCancel={() => setMessage(null)}
+          onCancel={() => setStep('confirmation')}
         />
       )}
       <DiscardGuard hasUnsavedWork={isChanged && savedId === null} />

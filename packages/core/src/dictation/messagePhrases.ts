@@ -20,7 +20,9 @@ export interface LocatedPhrase extends Phrase {
 
 /** Enclosed numerals and emoji, such as ㊀ and ㊗, which NFKC would turn into plain Han characters. */
 const ENCLOSED_IDEOGRAPHS = /[\u3220-\u33FF\u{1F200}-\u{1F2FF}]/gu;
-const QUANTITIES = /第 *[\d\-~]+ *(?:课|单元|页|周)|\d+月\d+[日号]|\d+ *(?:遍|页|个字|个词语?)/g;
+/** Lesson numbers, dates, counts and class names, whose digits would otherwise cut them into false words. */
+const QUANTITIES =
+  /(?:[预复]习|朗读|背诵)?第 *[\d\-~]+ *(?:课|单元|页|周)|\d+月\d+[日号]|\d+ *(?:遍|页|个字|个词语?)|[一二三四五六](?:年级)?\(?\d+\)?班/g;
 const HAN_RUN_WITH_NOTE =
   /([\p{Unified_Ideograph}〇]+)(?:( *)[([【{] *([a-z\u00C0-\u036F][a-z\u00C0-\u036F\d :'’,-]*)[)\]】}])?/giu;
 

@@ -29,6 +29,7 @@ describe('parseWordList', () => {
       'a greeting and instructions',
       '@所有人 各位家长，晚上好！今晚听写第1课《小蝌蚪找妈妈》的词语：\n看见、哪里、那边、头顶、眼睛\n每个写2遍，请家长签字，谢谢',
     ],
+    ['a class name and a signature', '二（3）班的家长们：\n看见 哪里 那边 头顶 眼睛\n预习第2课\n——王老师'],
     ['headings', '【语文作业】3月5日\n一、听写词语\n第一课 看见 哪里\n词语：那边 头顶 眼睛\n谢谢！'],
   ])('finds the words among %s', (_, message) => {
     expect(findWords(message)).toBe('看见 哪里 那边 头顶 眼睛');

@@ -7,6 +7,8 @@ import type { ColorName } from '../../theme/tokens';
 import { isPassingAnswer } from './answer';
 
 const MAX_SEGMENT_COUNT = 40;
+/** The colour of a failure's notice. The error red is too close to the current segment's terracotta. */
+const FAILURE_COLOR = 'hint';
 
 /** One for each question so far; null for a skipped question. */
 export type Scores = readonly (number | null)[];
@@ -32,8 +34,8 @@ export function EntryProgress({ questions, scores, entryIndex }: Props): ReactNo
   const segmentColors = new Array<ColorName>(entryCount).fill('ghost');
   scores.forEach((score, questionIndex) => {
     const index = questions[questionIndex].entryIndex;
-    if (score !== null && segmentColors[index] !== 'error')
-      segmentColors[index] = isPassingAnswer({ score }) ? 'success' : 'error';
+    if (score !== null && segmentColors[index] !== FAILURE_COLOR)
+      segmentColors[index] = isPassingAnswer({ score }) ? 'success' : FAILURE_COLOR;
   });
   segmentColors[entryIndex] = 'accent';
   return <ProgressSegments segmentColors={segmentColors} />;

@@ -1,3 +1,4 @@
+import type { StrokeResult, TimedPoint } from '@inkgrid/core';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { useWindowLayout } from '../../components/useWindowLayout';
 import { dictationStrings } from '../../locales/dictation';
 import { resultStrings } from '../../locales/result';
 import { useStrings } from '../../locales/stringTable';
-import { inkColors, sizes, spacing } from '../../theme/tokens';
+import { colors, inkColors, sizes, spacing } from '../../theme/tokens';
 import { useAppDispatch, useAppSelector } from '../appState/hooks';
 import { CharacterTile } from '../characters/CharacterTile';
 import { selectIsFavorite } from '../favorites/favoritesSlice';
@@ -22,6 +23,10 @@ import type { Answer } from './answer';
 
 const MAX_TILE_SIZE = 104;
 const TILE_WIDTH_RATIO = 0.22;
+
+function listInkStrokes(results: readonly StrokeResult[]): (readonly TimedPoint[])[] {
+  return results.map(({ points }) => points).filter((points) => points.length > 0);
+}
 
 function FavoriteStatus({ item }: Pick<Answer, 'item'>): ReactNode {
   const strings = useStrings(dictationStrings);
@@ -59,15 +64,17 @@ function CaptionedTile({ caption, children }: { caption: string; children: React
   );
 }
 
-/** A failed character: the learner's ink beside the model, and whether it is a favourite. */
+/** A failed character: the learner's ink, with retried strokes in red, beside the model, and whether it is a favourite. */
 export function FailureCard({ answer, onPress }: { answer: Answer; onPress: () => void }): ReactNode {
   const strings = useStrings(dictationStrings);
-  const { myInk, model } = useStrings(resultStrings);
+  const { myInk, model, firstTries } = useStrings(resultStrings);
   const inkColor = inkColors[useSettings().inkColor];
   const tileSize = Math.min(MAX_TILE_SIZE, Math.round(useWindowLayout().contentWidth * TILE_WIDTH_RATIO));
   const { item, score, isGivenUp, strokeResults } = answer;
   const outcome = isGivenUp ? strings.notKnown : strings.score(score);
-  const inkStrokes = strokeResults.map(({ points }) => points).filter((points) => points.length > 0);
+  const firstTryInk = listInkStrokes(strokeResults.filter(({ ok }) => ok));
+  const retriedInk = listInkStrokes(strokeResults.filter(({ ok }) => !ok));
+  const hasInk = firstTryInk.length + retriedInk.length > 0;
   return (
     <Card isPadded={false}>
       <Touchable
@@ -76,9 +83,10 @@ export function FailureCard({ answer, onPress }: { answer: Answer; onPress: () =
         style={styles.comparison}
       >
         <CaptionedTile caption={myInk}>
-          <View testID={inkStrokes.length > 0 ? `ink-${item.code}` : undefined}>
+          <View testID={hasInk ? `ink-${item.code}` : undefined}>
             <GlyphTile size={tileSize}>
-              <Ink inkStrokes={inkStrokes} color={inkColor} />
+              <Ink inkStrokes={firstTryInk} color={inkColor} />
+              <Ink inkStrokes={retriedInk} color={colors.error} />
             </GlyphTile>
           </View>
         </CaptionedTile>
@@ -95,6 +103,11 @@ export function FailureCard({ answer, onPress }: { answer: Answer; onPress: () =
           <Text preset="captionStrong" color="error">
             {outcome}
           </Text>
+          {hasInk && !isGivenUp && (
+            <Text preset="small" color="secondaryText">
+              {firstTries(firstTryInk.length, strokeResults.length)}
+            </Text>
+          )}
         </View>
         <Chevron />
       </Touchable>
@@ -113,7 +126,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.small,
   },
   tile: { alignItems: 'center', gap: spacing.tight },
-  texts: { flex: 1, alignSelf: 'flex-start', gap: 2, paddingLeft: spacing.tight },
+  texts: { flex: 1, alignSelf: 'flex-start', paddingLeft: spacing.tight },
   favorite: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -88,6 +88,7 @@ export function PromptView({ prompt, instruction, isAnswered, targetRef, onRepla
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}
+        style={joinStyles(styles, { invisible: isAnswered && !meaning })}
       >
         {meaning ? strings.meaningCue(meaning) : instruction}
       </Text>
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
   short: { gap: spacing.tight, paddingTop: 0, paddingBottom: 0 },
   line: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: spacing.small },
   mirrored: { flexDirection: 'row-reverse' },
+  invisible: { opacity: 0 },
   slots: { flexDirection: 'row', gap: SLOT_GAP },
 });

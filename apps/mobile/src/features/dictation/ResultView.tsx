@@ -1,7 +1,5 @@
 import { type ListItem, removeRepeatedItems } from '@inkgrid/core';
 import { useNavigation } from '@react-navigation/native';
-import PenLine from 'lucide-react-native/icons/pen-line';
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
@@ -34,12 +32,11 @@ function ResultActions({ failedItems: items }: { failedItems: readonly ListItem[
     <ButtonRow>
       <Button
         variant="secondary"
-        icon={Printer}
+
         label={common.makeSheet}
         onPress={() => navigation.navigate('SheetBuilder', { prefill: { title: strings.sheetTitle, items } })}
       />
       <Button
-        icon={PenLine}
         label={strings.practiseFailures}
         onPress={() => navigation.navigate('Practice', { items, index: 0 })}
       />
