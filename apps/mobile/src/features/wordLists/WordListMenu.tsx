@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
-import { Dialog } from '../../components/Dialog';
+import type { ReactNode } from 'react';
+import { DestructiveRow } from '../../components/DestructiveRow';
 import { Row, RowGroup } from '../../components/Row';
 import { commonStrings } from '../../locales/common';
 import { useStrings } from '../../locales/stringTable';
@@ -21,33 +21,29 @@ export function WordListMenu({
   const strings = useStrings(wordListStrings);
   const common = useStrings(commonStrings);
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { id, title, words } = wordList;
   return (
-    <>
-      <RowGroup>
-        <Row
-          icon={Printer}
-          title={common.makeSheet}
-          onPress={() => navigation.navigate('SheetBuilder', { prefill: { title, words } })}
-        />
-        <Row
-          icon={Pencil}
-          title={strings.edit}
-          onPress={() => navigation.navigate('WordListEditor', { wordListId: id })}
-        />
-        <Row isDestructive icon={Trash} title={strings.deleteList} onPress={() => setIsConfirming(true)} />
-      </RowGroup>
-      {isConfirming && (
-        <Dialog
-          isDestructive
-          title={strings.deleteTitle(title)}
-          message={strings.deleteMessage}
-          confirmLabel={common.delete}
-          onConfirm={onDelete}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <RowGroup>
+      <Row
+        icon={Printer}
+        title={common.makeSheet}
+        onPress={() => navigation.navigate('SheetBuilder', { prefill: { title, words } })}
+      />
+      <Row
+        icon={Pencil}
+        title={strings.edit}
+        onPress={() => navigation.navigate('WordListEditor', { wordListId: id })}
+      />
+      <DestructiveRow
+        icon={Trash}
+        title={strings.deleteList}
+        confirmation={{
+          title: strings.deleteTitle(title),
+          message: strings.deleteMessage,
+          confirmLabel: common.delete,
+        }}
+        onConfirm={onDelete}
+      />
+    </RowGroup>
   );
 }
