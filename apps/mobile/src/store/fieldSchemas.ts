@@ -6,6 +6,11 @@ export const MAX_TITLE_LENGTH = 500;
 const MAX_WORD_LENGTH = 60;
 const MAX_SYLLABLE_LENGTH = 12;
 
+/** Validates several times faster than `schema`, after a compilation on first use. Only for bulk data. */
+export function compileLazily<Data>(schema: z.ZodType<Data>): z.ZodType<Data> {
+  return z.lazy(() => z.compile(schema));
+}
+
 export const idSchema = z.uuid();
 export const timestampSchema = z.number();
 export const countSchema = z.int().nonnegative();

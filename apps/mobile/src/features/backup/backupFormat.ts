@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { countSchema } from '../../store/fieldSchemas';
+import { compileLazily, countSchema } from '../../store/fieldSchemas';
 import { favoritesTable } from '../favorites/favoritesSlice';
 import { finishedAttemptSchema } from '../history/attempt';
+import { ATTEMPTS_PER_PAGE } from '../history/attemptLog';
 import { getHistoryId, profileSchema, type Profile } from '../profiles/profileSchema';
 import { settingsTable } from '../settings/settingsSlice';
 import { sheetsTable } from '../sheets/sheetsSlice';
@@ -19,19 +20,21 @@ const MAX_ATTEMPT_COUNT = 5_000_000;
 export type ProgressListener = (fraction: number) => void;
 
 /** The entries after a `profile` entry belong to that profile. Totals are absent: a restore derives them. */
-export const backupEntrySchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('profile'),
-    data: profileSchema,
-    lastAttemptNumber: countSchema.max(MAX_ATTEMPT_COUNT),
-  }),
-  z.object({ type: z.literal('settings'), data: settingsTable.rowSchema }),
-  z.object({ type: z.literal('favorites'), data: favoritesTable.rowSchema }),
-  z.object({ type: z.literal('wordLists'), data: wordListsTable.rowSchema }),
-  z.object({ type: z.literal('sheets'), data: sheetsTable.rowSchema }),
-  z.object({ type: z.literal('tests'), data: testsTable.rowSchema }),
-  z.object({ type: z.literal('attempts'), data: finishedAttemptSchema }),
-]);
+export const backupEntrySchema = compileLazily(
+  z.discriminatedUnion('type', [
+    z.object({
+      type: z.literal('profile'),
+      data: profileSchema,
+      lastAttemptNumber: countSchema.max(MAX_ATTEMPT_COUNT),
+    }),
+    z.object({ type: z.literal('settings'), data: settingsTable.rowSchema }),
+    z.object({ type: z.literal('favorites'), data: favoritesTable.rowSchema }),
+    z.object({ type: z.literal('wordLists'), data: wordListsTable.rowSchema }),
+    z.object({ type: z.literal('sheets'), data: sheetsTable.rowSchema }),
+    z.object({ type: z.literal('tests'), data: testsTable.rowSchema }),
+    z.object({ type: z.literal('attempts'), data: z.array(finishedAttemptSchema).max(ATTEMPTS_PER_PAGE) }),
+  ]),
+);
 
 export type BackupEntry = z.infer<typeof backupEntrySchema>;
 export type ProfileEntry = Extract<BackupEntry, { type: 'profile' }>;

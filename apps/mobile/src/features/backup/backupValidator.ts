@@ -13,7 +13,8 @@ export class BackupValidator {
   private readonly fields: Record<string, unknown> = {};
   private entryCount = 0;
   private profileCount = 0;
-  private attemptRange = { previousNumber: 0, lastNumber: 0 };
+  private previousAttemptNumber = 0;
+  private lastAttemptNumber = 0;
   /** Held until the format and version are known, because they name a more useful cause. */
   private entryError: BackupError | null = null;
 
@@ -78,14 +79,17 @@ export class BackupValidator {
       if (++this.profileCount > MAX_BACKUP_PROFILE_COUNT) {
         throw new BackupError('tooManyProfiles', `profile count exceeds ${MAX_BACKUP_PROFILE_COUNT}`);
       }
-      this.attemptRange = { previousNumber: 0, lastNumber: entry.lastAttemptNumber };
+      this.previousAttemptNumber = 0;
+      this.lastAttemptNumber = entry.lastAttemptNumber;
     }
     if (this.profileCount === 0) return 'no profile entry precedes it';
     if (entry.type !== 'attempts') return null;
-    const { number } = entry.data;
-    const { previousNumber, lastNumber } = this.attemptRange;
-    this.attemptRange.previousNumber = number;
-    const isInOrder = number > previousNumber && number <= lastNumber;
-    return isInOrder ? null : `number ${number} is outside ${previousNumber + 1} to ${lastNumber}`;
+    for (const { number } of entry.data) {
+      if (number <= this.previousAttemptNumber || number > this.lastAttemptNumber) {
+        return `number ${number} is outside ${this.previousAttemptNumber + 1} to ${this.lastAttemptNumber}`;
+      }
+      this.previousAttemptNumber = number;
+    }
+    return null;
   }
 }

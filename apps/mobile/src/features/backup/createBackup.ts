@@ -4,7 +4,7 @@ import type { GuardedStorage } from '../../store/guardedStorage';
 import { DEVICE_OWNER_ID } from '../../store/storageKeys';
 import type { Table } from '../../store/table';
 import type { AppThunk } from '../appState/appThunk';
-import { getLastNumberOfPage, getLogPageIndex, readLogPage } from '../history/attemptLog';
+import { getLastNumberOfPage, getLogPageIndex, readLogPageJson } from '../history/attemptLog';
 import { selectProgress } from '../history/progressSlice';
 import { getToday } from '../history/today';
 import { loadProfile } from '../profiles/profileLoading';
@@ -72,16 +72,25 @@ class BackupWriter {
 
   async writeEntries(entries: readonly BackupEntry[]): Promise<void> {
     for (let start = 0; start < entries.length; start += ENTRIES_PER_CHUNK) {
-      const lines = entries.slice(start, start + ENTRIES_PER_CHUNK).map((entry) => JSON.stringify(entry));
-      await this.append(`${this.entryCount === 0 ? '' : ','}\n${lines.join(',\n')}`);
-      this.entryCount += lines.length;
+      await this.writeLines(
+        entries.slice(start, start + ENTRIES_PER_CHUNK).map((entry) => JSON.stringify(entry)),
+      );
     }
+  }
+
+  writeAttempts(recordsJson: string): Promise<void> {
+    return this.writeLines([`{"type":"attempts","data":${recordsJson}}`]);
   }
 
   /** Returns the file's URI. */
   async close(): Promise<string> {
     await this.append(`\n],"entryCount":${this.entryCount}}\n`);
     return attributeFailure('diskFull', this.file.close());
+  }
+
+  private async writeLines(lines: readonly string[]): Promise<void> {
+    await this.append(`${this.entryCount === 0 ? '' : ','}\n${lines.join(',\n')}`);
+    this.entryCount += lines.length;
   }
 
   private append(text: string): Promise<void> {
@@ -100,13 +109,15 @@ async function copyAttempts(
   for (let pageIndex = 0; pageIndex <= getLogPageIndex(lastAttemptNumber); pageIndex++) {
     const result = await attributeFailure(
       'unreadableStorage',
-      readLogPage(storage, getHistoryId(profile), pageIndex),
+      readLogPageJson(storage, getHistoryId(profile), pageIndex),
     );
     if (result.status === 'unreadable') unreadableCount++;
-    const entries = (result.status === 'ok' ? result.data : [])
-      .filter((record) => record.number <= lastAttemptNumber)
-      .map(({ previousNumbers, ...data }): BackupEntry => ({ type: 'attempts', data }));
-    await writer.writeEntries(entries);
+    if (result.status === 'ok') {
+      const { records, json } = result.data;
+      // The last page may have grown since the snapshot.
+      const included = records.filter((record) => record.number <= lastAttemptNumber);
+      await writer.writeAttempts(included.length === records.length ? json : JSON.stringify(included));
+    }
     onCopied(Math.min(getLastNumberOfPage(pageIndex), lastAttemptNumber));
   }
   return unreadableCount;

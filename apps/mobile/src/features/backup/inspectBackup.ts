@@ -20,7 +20,6 @@ export interface BackupSummary {
 
 const ZERO_COUNTS = { attemptCount: 0, favoriteCount: 0, testCount: 0, wordListCount: 0, sheetCount: 0 };
 const COUNT_NAMES = {
-  attempts: 'attemptCount',
   favorites: 'favoriteCount',
   tests: 'testCount',
   wordLists: 'wordListCount',
@@ -28,12 +27,14 @@ const COUNT_NAMES = {
 } as const;
 
 function countEntry(profiles: BackupProfileSummary[], entry: BackupEntry): void {
-  if (entry.type === 'settings' || (entry.type === 'attempts' && entry.data.state === 'abandoned')) return;
+  const profile = profiles[profiles.length - 1];
   if (entry.type === 'profile') {
     const { name, system, grade } = entry.data;
     profiles.push({ name, system, grade, ...ZERO_COUNTS });
-  } else {
-    profiles[profiles.length - 1][COUNT_NAMES[entry.type]]++;
+  } else if (entry.type === 'attempts') {
+    profile.attemptCount += entry.data.filter(({ state }) => state === 'completed').length;
+  } else if (entry.type !== 'settings') {
+    profile[COUNT_NAMES[entry.type]]++;
   }
 }
 

@@ -35,7 +35,7 @@ export class ProfileImport {
 
   /** Returns the writes that need not wait for `finish`. */
   addEntry(entry: Exclude<BackupEntry, ProfileEntry>): StorageWrite[] {
-    if (entry.type === 'attempts') return this.addAttempt(entry.data);
+    if (entry.type === 'attempts') return entry.data.flatMap((attempt) => this.addAttempt(attempt));
     (this.rowsByTable[entry.type] ??= []).push(entry.data);
     return [];
   }

@@ -16,6 +16,7 @@ import { selectActiveProfile, selectProfiles } from '../profiles/profilesSlice';
 import { MAX_BACKUP_BYTES } from './backupFormat';
 import { createBackup } from './createBackup';
 import { inspectBackup } from './inspectBackup';
+import { CHUNK_BYTES } from './readBackup';
 import { restoreBackup } from './restoreBackup';
 
 const ignoreProgress = () => undefined;
@@ -138,12 +139,45 @@ describe('backup then restore', () => {
     }
   });
 
+  it('keeps text that looks like the boundary of an entry', async () => {
+    const name = '},{"type":"x"},{';
+    const sourceApp = await launchApp();
+    addProfile(sourceApp);
+    addProfile(sourceApp, { name });
+    addProfile(sourceApp);
+    const app = await launchApp();
+
+    await restoreFile(app, createFile(await createBackupText(sourceApp)));
+
+    expect(app.select(selectProfiles)[1].name).toBe(name);
+  });
+
+  it('gives equal data wherever a chunk ends in a multi-byte character or a separator', async () => {
+    const bytes = Buffer.from(backupText);
+    const offsets = [bytes.indexOf('周'), bytes.indexOf(',\n{"type":"sheets"')];
+
+    for (const offset of offsets.flatMap((start) => [1, 2, 3, 6].map((count) => start + count))) {
+      const app = await launchApp({ clock: source.clock });
+      await restoreFile(app, createFile(' '.repeat(CHUNK_BYTES - offset) + backupText));
+      expect(await readUserData(app)).toEqual(sourceData);
+    }
+  });
+
   it.each([
     ['renamed', (text) => createFile(text, 'wx_1726308000.txt')],
     ['re-indented', (text) => createFile(JSON.stringify(JSON.parse(text), null, '\t'))],
     ['saved with a byte-order mark', (text) => createFile(`\uFEFF${text}`)],
     ['saved with CRLF', (text) => createFile(text.replaceAll('\n', '\r\n'))],
     ['saved with sorted keys', (text) => createFile(sortKeys(text))],
+    [
+      'saved with every key sorted',
+      (text) =>
+        createFile(
+          JSON.stringify(JSON.parse(text), (_key, value) =>
+            value?.constructor.name === 'Object' ? Object.fromEntries(Object.entries(value).sort()) : value,
+          ),
+        ),
+    ],
     [
       'saved with escaped Unicode',
       (text) =>
@@ -196,7 +230,7 @@ describe('a refused file', () => {
     [
       'with a repeated attempt number',
       'damaged',
-      (text) => editBackup(text, (backup) => void (findEntry(backup, 'attempts').data.number = 2)),
+      (text) => editBackup(text, (backup) => void (findEntry(backup, 'attempts').data[0].number = 2)),
     ],
     [
       'with 201 profiles',
@@ -265,6 +299,19 @@ describe('a backup', () => {
     app.fileStore.isDiskFull = true;
 
     await expect(app.dispatch(createBackup(ignoreProgress))).rejects.toMatchObject({ reason: 'diskFull' });
+  });
+
+  it('leaves out an attempt that is finished while it is written', async () => {
+    const sourceApp = await launchAppWithProfile();
+    await writeCharacter(sourceApp, '火');
+    const { createFile: createTemporaryFile } = sourceApp.fileStore;
+    sourceApp.fileStore.createFile = (name) =>
+      writeCharacter(sourceApp, '水').then(() => createTemporaryFile(name));
+    const app = await launchApp();
+
+    await restoreFile(app, createFile(await createBackupText(sourceApp)));
+
+    expect(app.select(selectCompletedCount)).toBe(1);
   });
 
   it('counts an unreadable log page as skipped and keeps the others', async () => {

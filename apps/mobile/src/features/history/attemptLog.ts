@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { compileLazily } from '../../store/fieldSchemas';
 import type { GuardedStorage, ReadResult } from '../../store/guardedStorage';
 import { getStorageKey, getTablePrefix } from '../../store/storageKeys';
-import { createValueParser, serializeValue } from '../../store/storedValue';
+import { createValueParser, serializeValue, sliceRowsJson } from '../../store/storedValue';
 import type { StorageWrite } from '../../store/tablePages';
 import { attemptRecordSchema, type AttemptRecord } from './attempt';
 
@@ -12,7 +13,7 @@ const LOG_NAME = 'attempts';
  */
 export const ATTEMPTS_PER_PAGE = 32;
 
-const parseAttemptPage = createValueParser(z.array(attemptRecordSchema));
+const parseAttemptPage = createValueParser(compileLazily(z.array(attemptRecordSchema)));
 
 export function getLogPageIndex(attemptNumber: number): number {
   return Math.floor((attemptNumber - 1) / ATTEMPTS_PER_PAGE);
@@ -29,6 +30,18 @@ export function readLogPage(
   pageIndex: number,
 ): Promise<ReadResult<AttemptRecord[]>> {
   return storage.read(getStorageKey(historyId, LOG_NAME, pageIndex), parseAttemptPage);
+}
+
+/** As `readLogPage`, with the stored JSON of the records, which a backup copies without serialising them. */
+export function readLogPageJson(
+  storage: GuardedStorage,
+  historyId: string,
+  pageIndex: number,
+): Promise<ReadResult<{ records: AttemptRecord[]; json: string }>> {
+  return storage.read(getStorageKey(historyId, LOG_NAME, pageIndex), (text) => ({
+    records: parseAttemptPage(text),
+    json: sliceRowsJson(text),
+  }));
 }
 
 export function isOnSamePage(records: readonly AttemptRecord[], attemptNumber: number): boolean {
