@@ -38,6 +38,20 @@ async function loadStoredState(services) {
 }
 
 describe('unreadable storage', () => {
+  it('stops reporting a corrupt value once its loss is confirmed in Settings', async () => {
+    const services = await renderApp({ prepare: (dispatch) => dispatch(addFavorite({ code: '火' })) });
+    const key = [...services.keyValueStorage.values.keys()].find((name) => name.includes('/favorites/'));
+    await services.keyValueStorage.setItem(key, '{');
+    await launchApp(services);
+    await pressControl('Settings');
+
+    await pressControl('Give up damaged data');
+    expect(screen.getByText(/^The damaged part of your favourites /)).toBeOnTheScreen();
+    await pressControl('Give up');
+
+    expect(screen.queryByText(UNREADABLE_TITLE)).toBeNull();
+  });
+
   it('names the unreadable part, and shows its data after a successful retry', async () => {
     const services = await renderApp({ prepare: (dispatch) => dispatch(addFavorite({ code: '火' })) });
     await relaunchWithReadFault(services, 'favorites');

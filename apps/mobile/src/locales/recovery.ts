@@ -20,6 +20,12 @@ export const recoveryStrings = defineStrings({
       `暂时读不出${parts.join('、')}。内容没有被删除，新写的也会照常保存。`,
     failedWriteTitle: '刚才的内容还没存上',
     failedWriteMessage: '手机可能没有空间了。请先别退出墨格，清理一些空间后再重试。',
+    unavailableMessage: '手机的存储暂时没有响应，新写的内容还没存上。请先别退出墨格，稍后重试。',
+    quarantine: '放弃损坏的内容',
+    quarantineTitle: '放弃损坏的内容？',
+    quarantineMessage: (parts: string[]) =>
+      `${parts.join('、')}中损坏的部分不会再恢复，墨格也不再提醒。其余内容不受影响。`,
+    quarantineConfirm: '放弃',
     retryFailed: '还是不行。',
     later: '稍后再说',
     profilesTitle: '学习者资料没有读出来',
@@ -46,6 +52,13 @@ export const recoveryStrings = defineStrings({
       `Missing for now: ${parts.join(', ')}. Nothing has been deleted, and new work is still saved.`,
     failedWriteTitle: 'Your latest work is not saved',
     failedWriteMessage: 'The phone may be full. Keep Inkgrid running, free some space, then retry.',
+    unavailableMessage:
+      "The phone's storage is not responding, so new work is not saved yet. Keep Inkgrid running, then retry.",
+    quarantine: 'Give up damaged data',
+    quarantineTitle: 'Give up the damaged data?',
+    quarantineMessage: (parts) =>
+      `The damaged part of your ${parts.join(', ')} will not come back, and Inkgrid will stop reporting it. Everything else stays.`,
+    quarantineConfirm: 'Give up',
     retryFailed: 'That did not work.',
     later: 'Later',
     profilesTitle: 'Your profiles could not be read',

@@ -22,12 +22,13 @@ export class TableStorage {
     private readonly storage: GuardedStorage,
     private readonly tables: readonly Table<unknown>[],
     private readonly dispatch: (action: UnknownAction) => void,
+    private readonly onUnavailable: () => void,
   ) {}
 
   /** Reads the device's rows of `tables`, as the state to rehydrate. */
   async readDeviceState(tables: readonly Table<unknown>[]): Promise<PersistedState> {
     const state: PersistedState = {};
-    await Promise.allSettled(
+    await this.settleLoads(
       tables.map((table) =>
         this.getOpenTable(table, DEVICE_OWNER_ID).pages.load(this.storage, (rows) => {
           state[table.name] = table.reducer(undefined, table.loadRows(DEVICE_OWNER_ID, rows));
@@ -46,10 +47,11 @@ export class TableStorage {
     return this.loadTables(openTables, (pages) => !pages.isOpen);
   }
 
-  /** Reads every unreadable page again, and merges the rows that it recovers. */
-  async retryReads(): Promise<void> {
-    await this.loadTables([...this.openTables.values()], (pages) => !pages.isComplete);
+  /** Reads every unreadable page again, and merges the rows that it recovers. Resolves as `open` does. */
+  async retryReads(): Promise<boolean> {
+    const isAvailable = await this.loadTables([...this.openTables.values()], (pages) => !pages.isComplete);
     await this.storage.recheckKeys((key) => !this.openTables.has(key.slice(0, key.lastIndexOf('/') + 1)));
+    return isAvailable;
   }
 
   /** Whether every stored row of `ownerId` in `table` is in memory. */
@@ -85,18 +87,23 @@ export class TableStorage {
     return openTable;
   }
 
-  private async loadTables(
+  private loadTables(
     openTables: OpenTable[],
     needsLoad: (pages: TablePages<unknown>) => boolean,
   ): Promise<boolean> {
-    const results = await Promise.allSettled(
+    return this.settleLoads(
       openTables.map(({ pages, runInOrder }) =>
-        runInOrder(() =>
-          needsLoad(pages) ? pages.load(this.storage, (rows) => this.publishRows(pages, rows)) : undefined,
-        ),
+        runInOrder(async () => {
+          if (needsLoad(pages)) await pages.load(this.storage, (rows) => this.publishRows(pages, rows));
+        }),
       ),
     );
-    return results.every((result) => result.status === 'fulfilled');
+  }
+
+  private async settleLoads(loads: Promise<void>[]): Promise<boolean> {
+    const isAvailable = (await Promise.allSettled(loads)).every((result) => result.status === 'fulfilled');
+    if (!isAvailable) this.onUnavailable();
+    return isAvailable;
   }
 
   private publishRows({ table, ownerId }: TablePages<unknown>, rows: unknown[]): void {

@@ -4,6 +4,7 @@ import type { GuardedStorage } from '../../store/guardedStorage';
 import type { TableStorage } from '../../store/tableStorage';
 import type { TaskQueue } from '../../store/taskQueue';
 import type { AttemptRecord } from '../history/attempt';
+import type { DeferredAttempt } from '../history/historyUpdates';
 import type { RootState } from './rootReducer';
 
 export type StoreServices = Pick<
@@ -24,6 +25,8 @@ export interface ThunkContext extends StoreServices {
   runMaintenanceTask: TaskQueue;
   /** The records of the page that the next attempt extends, by the id of each open history. */
   lastLogPages: Map<string, readonly AttemptRecord[]>;
+  /** The attempts that started while their history could not be opened, by attempt id. */
+  deferredAttempts: Map<string, DeferredAttempt>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

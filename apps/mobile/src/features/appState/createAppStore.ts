@@ -11,7 +11,13 @@ import { cleanupTable } from '../profiles/cleanupSlice';
 import { loadActiveProfile, loadLaunchTables } from '../profiles/profileLoading';
 import { profilesTable, selectActiveProfile } from '../profiles/profilesSlice';
 import { preferencesTable } from '../settings/preferencesSlice';
-import { setUnreadableKeys, setWriteFailure } from '../storageHealth/storageHealthSlice';
+import {
+  selectStorageHealth,
+  setUnavailable,
+  setUnreadableKeys,
+  setWriteFailure,
+} from '../storageHealth/storageHealthSlice';
+import { retryReads } from '../storageHealth/storageHealthThunks';
 import type { StoreServices, ThunkContext } from './appThunk';
 import { PERSISTED_TABLES, rootReducer, type RootState } from './rootReducer';
 
@@ -35,7 +41,12 @@ export function createAppStore(services: StoreServices): AppStore {
     onUnreadableKeysChange: (keys) => store.dispatch(setUnreadableKeys(keys)),
     onWriteFailureChange: (hasFailed) => store.dispatch(setWriteFailure(hasFailed)),
   });
-  const tableStorage = new TableStorage(storage, PERSISTED_TABLES, (action) => store.dispatch(action));
+  const tableStorage = new TableStorage(
+    storage,
+    PERSISTED_TABLES,
+    (action) => store.dispatch(action),
+    () => store.dispatch(setUnavailable(true)),
+  );
   const context: ThunkContext = {
     ...services,
     storage,
@@ -48,6 +59,7 @@ export function createAppStore(services: StoreServices): AppStore {
     runHistoryTask: createTaskQueue(),
     runMaintenanceTask: createTaskQueue(),
     lastLogPages: new Map(),
+    deferredAttempts: new Map(),
   };
   const store: AppStore['store'] = configureStore({
     reducer: persistTables(rootReducer, tableStorage, PERSISTED_TABLES, DEVICE_LAUNCH_TABLES),
@@ -82,6 +94,7 @@ export function createAppStore(services: StoreServices): AppStore {
     context.enqueueStateWrites();
     await backgroundLoad;
     await context.runHistoryTask(() => undefined);
+    if (selectStorageHealth(store.getState()).isUnavailable) await store.dispatch(retryReads());
     await context.saveState();
     await context.runMaintenanceTask(() => undefined);
     return context.saveState();

@@ -68,6 +68,6 @@ export function isRecallAttempt({ state, kind }: FinishedAttempt): boolean {
   return state === 'completed' && kind !== 'practice';
 }
 
-export function isPassingAttempt({ score }: FinishedAttempt): boolean {
+export function isPassingAttempt({ score }: Pick<FinishedAttempt, 'score'>): boolean {
   return score >= PASSING_SCORE;
 }

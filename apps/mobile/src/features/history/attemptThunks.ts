@@ -2,8 +2,15 @@ import { encodeStrokeResults, type StrokeResult } from '@inkgrid/core';
 import type { AppThunk } from '../appState/appThunk';
 import { getHistoryId } from '../profiles/profileSchema';
 import { selectActiveProfile, selectProfiles } from '../profiles/profilesSlice';
+import { applyAttemptToTest, testsTable } from '../tests/testsSlice';
 import { decodeAttempt, startedAttemptSchema, type Attempt, type StartedAttempt } from './attempt';
-import { ABANDONED_OUTCOME, openHistory, recordAttempt, type AttemptOutcome } from './historyUpdates';
+import {
+  ABANDONED_OUTCOME,
+  openHistory,
+  recordAttempt,
+  type AttemptOutcome,
+  type DeferredAttempt,
+} from './historyUpdates';
 import { startedAttemptsTable } from './startedAttemptsSlice';
 
 export type AttemptOptions = Omit<StartedAttempt, 'id' | 'startedAt'>;
@@ -17,7 +24,7 @@ export interface AttemptResult {
 
 /** Starts an attempt for the active profile, and returns its id. */
 export function startAttempt(options: AttemptOptions): AppThunk<string> {
-  return (dispatch, getState, { clock, idGenerator, runHistoryTask }) => {
+  return (dispatch, getState, { clock, idGenerator, deferredAttempts, runHistoryTask }) => {
     const attempt = startedAttemptSchema.parse({
       ...options,
       id: idGenerator.createUuid(),
@@ -25,18 +32,43 @@ export function startAttempt(options: AttemptOptions): AppThunk<string> {
     });
     void runHistoryTask(async () => {
       const profile = selectActiveProfile(getState());
-      if (profile && (await dispatch(openHistory(profile)))) {
-        dispatch(startedAttemptsTable.putRows(getHistoryId(profile), [attempt]));
-      }
+      if (!profile) return;
+      const historyId = getHistoryId(profile);
+      if (await dispatch(openHistory(profile))) dispatch(startedAttemptsTable.putRows(historyId, [attempt]));
+      else deferredAttempts.set(attempt.id, { historyId, attempt });
     });
     return attempt.id;
   };
 }
 
+/** The test item gets its result at once, so that the test can continue. */
+function finishDeferredAttempt(
+  deferred: DeferredAttempt,
+  outcome: AttemptOutcome,
+  finishedAt: number,
+): AppThunk {
+  return (dispatch, getState) => {
+    deferred.result = { outcome, finishedAt };
+    const {
+      historyId,
+      attempt: { testItem },
+    } = deferred;
+    const test = testItem && testsTable.getRows(getState().tests, historyId)[testItem.testId];
+    if (!test || outcome.state !== 'completed') return;
+    dispatch(
+      testsTable.putRows(historyId, [
+        applyAttemptToTest(test, { testItem, score: outcome.score, number: null }),
+      ]),
+    );
+  };
+}
+
 function finishAttempt(attemptId: string, outcome: AttemptOutcome): AppThunk<Promise<Attempt | null>> {
-  return (dispatch, getState, { clock, runHistoryTask }) => {
+  return (dispatch, getState, { clock, deferredAttempts, runHistoryTask }) => {
     const finishedAt = clock.now();
     return runHistoryTask(() => {
+      const deferred = deferredAttempts.get(attemptId);
+      if (deferred && !deferred.result) dispatch(finishDeferredAttempt(deferred, outcome, finishedAt));
       for (const profile of selectProfiles(getState())) {
         const attempt = startedAttemptsTable.getRows(getState().startedAttempts, getHistoryId(profile))[
           attemptId
@@ -65,7 +97,7 @@ function createCompletedOutcome({
 
 /**
  * Records the attempt and updates the totals, the favourite and the test item, as one kill-safe update.
- * Resolves once the state shows it, to null when the attempt is not in progress.
+ * Resolves once the state shows it, to null when the attempt is not in progress or is deferred.
  */
 export function completeAttempt(attemptId: string, result: AttemptResult): AppThunk<Promise<Attempt | null>> {
   return finishAttempt(attemptId, createCompletedOutcome(result));

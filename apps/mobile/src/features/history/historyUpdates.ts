@@ -2,6 +2,7 @@ import { getLocalDay } from '@inkgrid/core';
 import type { AppThunk } from '../appState/appThunk';
 import { applyAttemptToFavorite, favoritesTable } from '../favorites/favoritesSlice';
 import { getHistoryId, type Profile } from '../profiles/profileSchema';
+import { setUnavailable } from '../storageHealth/storageHealthSlice';
 import { applyAttemptToTest, testsTable } from '../tests/testsSlice';
 import {
   attemptRecordSchema,
@@ -32,6 +33,14 @@ export type AttemptOutcome = Pick<
   FinishedAttempt,
   'state' | 'score' | 'structureScore' | 'misses' | 'isGivenUp' | 'encodedStrokes'
 >;
+
+/** An attempt that waits in memory, because its number depends on a history that could not be opened. */
+export interface DeferredAttempt {
+  historyId: string;
+  attempt: StartedAttempt;
+  /** Absent while the attempt is in progress. */
+  result?: { outcome: AttemptOutcome; finishedAt: number };
+}
 
 export const ABANDONED_OUTCOME: AttemptOutcome = {
   state: 'abandoned',
@@ -123,9 +132,21 @@ function replayRecords(profile: Profile): AppThunk<Promise<AttemptRecord[]>> {
   };
 }
 
+function recordDeferredAttempts(profile: Profile): AppThunk {
+  return (dispatch, _getState, { deferredAttempts }) => {
+    for (const { historyId, attempt, result } of [...deferredAttempts.values()]) {
+      if (historyId !== getHistoryId(profile)) continue;
+      deferredAttempts.delete(attempt.id);
+      if (result) dispatch(recordAttempt(profile, attempt, result.outcome, result.finishedAt));
+      else dispatch(startedAttemptsTable.putRows(historyId, [attempt]));
+    }
+  };
+}
+
 /**
- * Loads the tables that an attempt updates, finishes an update that a kill interrupted, and abandons the
- * attempts left in progress. Must run as a history task. Resolves to false when storage is unavailable.
+ * Loads the tables that an attempt updates, finishes an update that a kill interrupted, abandons the attempts
+ * left in progress, and records the deferred ones. Must run as a history task. Resolves to false when storage
+ * is unavailable.
  */
 export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { tableStorage, lastLogPages }) => {
@@ -139,6 +160,7 @@ export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
     try {
       lastLogPages.set(historyId, await dispatch(replayRecords(profile)));
     } catch {
+      dispatch(setUnavailable(true));
       return false;
     }
     for (const attempt of Object.values(
@@ -146,6 +168,7 @@ export function openHistory(profile: Profile): AppThunk<Promise<boolean>> {
     )) {
       dispatch(recordAttempt(profile, attempt, ABANDONED_OUTCOME, attempt.startedAt));
     }
+    dispatch(recordDeferredAttempts(profile));
     return true;
   };
 }

@@ -30,9 +30,11 @@ export function loadProfile(profile: Profile): AppThunk<Promise<boolean>> {
 
 /** Must follow every change that can make another profile or history the active one. */
 export function loadActiveProfile(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { runHistoryTask }) =>
+  return (dispatch, getState, { storage, runHistoryTask, runMaintenanceTask }) =>
     runHistoryTask(async () => {
       const profile = selectActiveProfile(getState());
-      if (profile) await dispatch(loadProfile(profile));
+      if (profile && (await dispatch(loadProfile(profile)))) {
+        void runMaintenanceTask(() => storage.allocateReserve());
+      }
     });
 }

@@ -8,8 +8,10 @@ import { Section } from '../../components/Section';
 import { backupStrings } from '../../locales/backup';
 import { settingsStrings } from '../../locales/settings';
 import { useStrings } from '../../locales/stringTable';
-import { useAppDispatch } from '../appState/hooks';
+import { useAppDispatch, useAppSelector } from '../appState/hooks';
 import { resetHistory } from '../profiles/profileThunks';
+import { QuarantineRow } from '../storageHealth/QuarantineRow';
+import { selectStorageHealth } from '../storageHealth/storageHealthSlice';
 import { StorageProblemCard } from '../storageHealth/StorageProblemCard';
 import { useStorageProblem } from '../storageHealth/useStorageProblem';
 
@@ -25,10 +27,12 @@ export function DataSettings({ profileName, onHistoryReset }: Props): ReactNode 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const problem = useStorageProblem();
+  const { corruptParts } = useAppSelector(selectStorageHealth);
   return (
     <Section title={strings.dataSection} footer={strings.dataFooter}>
       {problem && <StorageProblemCard problem={problem} />}
       <RowGroup>
+        {corruptParts.length > 0 && <QuarantineRow />}
         <Row icon={Archive} title={backup.title} onPress={() => navigation.navigate('Backup')} />
         <DestructiveRow
           icon={Eraser}

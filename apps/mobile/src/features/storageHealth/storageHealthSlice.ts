@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { UnreadableKey } from '../../store/guardedStorage';
 import { getTableName } from '../../store/storageKeys';
 import type { RootState } from '../appState/rootReducer';
 
@@ -9,6 +10,10 @@ export type StoragePart =
 export interface StorageHealth {
   /** These parts show defaults or lack rows. Their stored values are preserved, and new work is still saved. */
   unreadableParts: StoragePart[];
+  /** The unreadable parts that have an invalid value, as opposed to a failed read. */
+  corruptParts: StoragePart[];
+  /** Storage could neither read nor list its keys, so changes wait in memory until it can. */
+  isUnavailable: boolean;
   /** Some changes exist only in memory until a write succeeds. */
   hasFailedWrite: boolean;
   isRetrying: boolean;
@@ -30,14 +35,28 @@ const PARTS_BY_TABLE_NAME: Record<string, StoragePart> = {
   definitions: 'definitions',
 };
 
-const initialState: StorageHealth = { unreadableParts: [], hasFailedWrite: false, isRetrying: false };
+const initialState: StorageHealth = {
+  unreadableParts: [],
+  corruptParts: [],
+  isUnavailable: false,
+  hasFailedWrite: false,
+  isRetrying: false,
+};
+
+function listParts(keys: readonly UnreadableKey[]): StoragePart[] {
+  return [...new Set(keys.map(({ key }) => PARTS_BY_TABLE_NAME[getTableName(key)]))];
+}
 
 const slice = createSlice({
   name: 'storageHealth',
   initialState,
   reducers: {
-    setUnreadableKeys(state, { payload: keys }: PayloadAction<string[]>) {
-      state.unreadableParts = [...new Set(keys.map((key) => PARTS_BY_TABLE_NAME[getTableName(key)]))];
+    setUnreadableKeys(state, { payload: keys }: PayloadAction<UnreadableKey[]>) {
+      state.unreadableParts = listParts(keys);
+      state.corruptParts = listParts(keys.filter(({ isCorrupt }) => isCorrupt));
+    },
+    setUnavailable(state, { payload }: PayloadAction<boolean>) {
+      state.isUnavailable = payload;
     },
     setWriteFailure(state, { payload }: PayloadAction<boolean>) {
       state.hasFailedWrite = payload;
@@ -49,7 +68,7 @@ const slice = createSlice({
 });
 
 export const storageHealthReducer = slice.reducer;
-export const { setUnreadableKeys, setWriteFailure, setRetrying } = slice.actions;
+export const { setUnreadableKeys, setUnavailable, setWriteFailure, setRetrying } = slice.actions;
 
 export function selectStorageHealth(state: RootState): StorageHealth {
   return state.storageHealth;

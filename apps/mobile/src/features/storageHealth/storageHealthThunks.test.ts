@@ -11,6 +11,7 @@ import {
 import { recordStorage } from '../../../dev/testing/storageRecorder';
 import { expectTotalsToEqualHistory, readProfileData, readUserData } from '../../../dev/testing/userData';
 import { READ_TIMEOUT_MS } from '../../store/guardedStorage';
+import { RESERVE_KEY } from '../../store/storageKeys';
 import { selectFavorite } from '../favorites/favoritesSlice';
 import { ATTEMPTS_PER_PAGE } from '../history/attemptLog';
 import { loadCharacterAttempts } from '../history/historyQueries';
@@ -105,7 +106,8 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('has a fault case for every kind of stored key', () => {
-  const tableNames = new Set([...healthyValues.keys()].map((key) => key.split('/').at(-2)));
+  const dataKeys = [...healthyValues.keys()].filter((key) => key !== RESERVE_KEY);
+  const tableNames = new Set(dataKeys.map((key) => key.split('/').at(-2)));
 
   expect(tableNames).toEqual(new Set(Object.keys(EXPECTED_PARTS)));
 });

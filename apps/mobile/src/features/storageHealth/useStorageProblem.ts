@@ -10,12 +10,15 @@ export interface StorageProblem {
   message: string;
 }
 
-/** Null while storage is healthy. A failed write takes precedence, because only it can lose data. */
+/** Null while storage is healthy. Unsaved work takes precedence, because only it can be lost. */
 export function useStorageProblem(): StorageProblem | null {
   const strings = useStrings(recoveryStrings);
-  const { unreadableParts, hasFailedWrite } = useAppSelector(selectStorageHealth);
+  const { unreadableParts, isUnavailable, hasFailedWrite } = useAppSelector(selectStorageHealth);
   if (hasFailedWrite) {
     return { id: 'failedWrite', title: strings.failedWriteTitle, message: strings.failedWriteMessage };
+  }
+  if (isUnavailable) {
+    return { id: 'unavailable', title: strings.unreadableTitle, message: strings.unavailableMessage };
   }
   if (unreadableParts.length === 0) return null;
   return {

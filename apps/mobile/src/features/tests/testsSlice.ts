@@ -27,9 +27,9 @@ const testSourceSchema = z.discriminatedUnion('type', [
 ]);
 
 const testItemSchema = listItemSchema.extend({
-  /** Absent until the item is answered. */
+  /** Absent until the item is answered. `attemptNumber` is null while the attempt is deferred. */
   result: z
-    .object({ attemptNumber: attemptNumberSchema, score: scoreSchema, passed: z.boolean() })
+    .object({ attemptNumber: attemptNumberSchema.nullable(), score: scoreSchema, passed: z.boolean() })
     .optional(),
 });
 
@@ -58,11 +58,16 @@ export function findNextItemIndex(test: Pick<Test, 'items'>): number {
   return test.items.findIndex((item) => item.result === undefined);
 }
 
-/** Only the first completed attempt of an item counts. */
-export function applyAttemptToTest(test: Test, attempt: FinishedAttempt): Test {
+/** Only the first completed attempt of an item counts. Its record replaces the result that it gave while deferred. */
+export function applyAttemptToTest(
+  test: Test,
+  attempt: Pick<FinishedAttempt, 'testItem' | 'score'> & { number: number | null },
+): Test {
   const result = { attemptNumber: attempt.number, score: attempt.score, passed: isPassingAttempt(attempt) };
+  const acceptsResult = (item: TestItem): boolean =>
+    !item.result || (item.result.attemptNumber === null && attempt.number !== null);
   const items = test.items.map((item, index) =>
-    index === attempt.testItem?.itemIndex && !item.result ? { ...item, result } : item,
+    index === attempt.testItem?.itemIndex && acceptsResult(item) ? { ...item, result } : item,
   );
   return {
     ...test,

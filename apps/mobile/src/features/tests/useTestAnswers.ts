@@ -10,7 +10,10 @@ import type { Test, TestItem } from './testsSlice';
 function loadAnswer({ result, ...item }: TestItem): AppThunk<Promise<Answer | null>> {
   return async (dispatch) => {
     if (!result) return null;
-    const attempt = result.passed ? null : await dispatch(loadAttempt(result.attemptNumber));
+    const attempt =
+      result.passed || result.attemptNumber === null
+        ? null
+        : await dispatch(loadAttempt(result.attemptNumber));
     return {
       item: attempt ? { code: item.code, reading: attempt.reading, word: attempt.word } : item,
       score: result.score,
