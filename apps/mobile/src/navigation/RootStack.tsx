@@ -1,5 +1,6 @@
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Dimensions } from 'react-native';
 import { useAppSelector } from '../features/appState/hooks';
 import { selectActiveProfileId } from '../features/profiles/profilesSlice';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -29,6 +30,15 @@ import { Tabs } from './Tabs';
 /** Swipe-back would take a stroke that starts near the edge. */
 const WRITING_OPTIONS = { gestureEnabled: false };
 
+/** Android's own threshold: from version 16 it ignores an orientation lock on a screen this wide. */
+const MIN_ROTATING_SCREEN_SIDE = 600;
+
+/** Holds a phone in portrait and lets a tablet rotate, which Android's manifest cannot express. */
+function getOrientation(): 'portrait_up' | undefined {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < MIN_ROTATING_SCREEN_SIDE ? 'portrait_up' : undefined;
+}
+
 function useHasProfile(): boolean {
   return useAppSelector(selectActiveProfileId) !== null;
 }
@@ -39,7 +49,7 @@ function useHasNoProfile(): boolean {
 
 /** Each screen's props declare its route parameters, from which `useNavigation` takes its types. */
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: { headerShown: false, orientation: getOrientation() },
   groups: {
     firstRun: { if: useHasNoProfile, screens: { FirstRun: FirstRunScreen } },
     main: {
