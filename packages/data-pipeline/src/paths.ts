@@ -6,4 +6,6 @@ const entryFile = createRequire(path.resolve('package.json')).resolve('@inkgrid/
 
 export const PIPELINE_DIRECTORY = path.resolve(entryFile, '../..');
 export const REPOSITORY_DIRECTORY = path.resolve(PIPELINE_DIRECTORY, '../..');
-export const ASSET_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/assets/data');
+export const CORE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'packages/core');
+export const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
+export const ASSET_DIRECTORY = path.join(APP_DIRECTORY, 'assets/data');

@@ -8,6 +8,7 @@ export const ASSET_NAMES = {
   search: 'search',
   readings: 'readings',
   levels: 'levels',
+  licenses: 'licenses',
 } as const;
 
 export function getShardAssetName(shardIndex: number): string {

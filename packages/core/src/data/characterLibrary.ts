@@ -5,9 +5,10 @@ import { ASSET_NAMES, getShardAssetName, getVolumeAssetName, type Catalog } from
 import type { Character } from './character';
 import type { LevelId, Volume, VolumeId } from './curriculum';
 import { decodeCharacter, decodeEnvelope, splitShard } from './decodeAsset';
+import type { LicenseTexts } from './licenses';
 
 const MAX_CACHED_CHARACTERS = 1000;
-const MAX_CACHED_SHARDS = 48;
+const MAX_CACHED_SHARDS = 96;
 /** Room for every asset that is not a shard. */
 const MAX_CACHED_TABLES = 32;
 
@@ -22,6 +23,7 @@ export interface CharacterLibrary {
   loadSearchIndex(): Promise<SearchIndex>;
   loadVolume(id: VolumeId): Promise<Volume>;
   loadLevelList(id: LevelId): Promise<readonly string[]>;
+  loadLicenseTexts(): Promise<LicenseTexts>;
   /** One toned reading for each item of `extractHanCharacters(text)`; empty for an unknown character. */
   annotateText(text: string): Promise<string[]>;
 }
@@ -85,6 +87,7 @@ export function createCharacterLibrary(readAsset: (assetName: string) => Promise
     loadSearchIndex: async () => loadIndexedTable(ASSET_NAMES.search, createSearchIndex),
     loadVolume: async (id) => loadTable<Volume>(getVolumeAssetName(id)),
     loadLevelList: async (id) => (await loadTable<Record<LevelId, string[]>>(ASSET_NAMES.levels))[id],
+    loadLicenseTexts: async () => loadTable<LicenseTexts>(ASSET_NAMES.licenses),
     annotateText: async (text) => (await loadIndexedTable(ASSET_NAMES.readings, createTextAnnotator))(text),
   };
 }

@@ -1,4 +1,4 @@
-import type { Character, LevelId, Radical, Volume, Word } from '@inkgrid/core';
+import type { Character, LevelId, LicenseTexts, Radical, Volume, Word } from '@inkgrid/core';
 
 export interface CountedWord extends Word {
   /** Occurrences in the corpus. */
@@ -18,4 +18,5 @@ export interface AssetSources {
   radicals: readonly Radical[];
   volumes: readonly Volume[];
   levelLists: ReadonlyMap<LevelId, readonly string[]>;
+  licenseTexts: LicenseTexts;
 }

@@ -11,7 +11,8 @@ import { createSearchTables } from './createSearchTables';
 import { encodeShard } from './encodeShard';
 import { groupValues } from './groupValues';
 
-const CHARACTERS_PER_SHARD = 64;
+/** A smaller shard opens little faster, while the assets multiply and compress worse. */
+const CHARACTERS_PER_SHARD = 32;
 
 /** One Han character would make the engine hold a whole asset as UTF-16: twice the size, and slower to decode. */
 function escapeNonAscii(json: string): string {
@@ -39,6 +40,7 @@ export function encodeAssets(sources: AssetSources): Map<string, string> {
     encodeEnvelope(ASSET_NAMES.search, createSearchTables(sources)),
     encodeEnvelope(ASSET_NAMES.readings, createReadingTable(sources)),
     encodeEnvelope(ASSET_NAMES.levels, Object.fromEntries(sources.levelLists)),
+    encodeEnvelope(ASSET_NAMES.licenses, sources.licenseTexts),
     ...sources.volumes.map((volume) => encodeEnvelope(getVolumeAssetName(volume), volume)),
   ]);
 }

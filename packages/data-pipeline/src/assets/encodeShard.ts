@@ -6,6 +6,7 @@ import {
   type Glyph,
   type Point,
 } from '@inkgrid/core';
+import { SHARD_NOTICE } from './notices';
 
 function dropSpacesBeforeMinus(text: string): string {
   return text.replaceAll(' -', '-');
@@ -49,6 +50,6 @@ function encodeCharacter({ glyph, ...fields }: Character): EncodedCharacter {
 }
 
 export function encodeShard(characters: readonly Character[]): string {
-  const records = characters.map((character) => JSON.stringify(encodeCharacter(character)));
-  return `[${records.join('\n,')}\n]`;
+  const lines = [...characters.map(encodeCharacter), SHARD_NOTICE].map((item) => JSON.stringify(item));
+  return `[${lines.join('\n,')}\n]`;
 }

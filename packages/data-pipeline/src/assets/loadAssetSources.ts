@@ -6,6 +6,7 @@ import { getWordFrequency } from '../dictionary/frequencies';
 import { loadGlyphs } from '../glyphs/loadGlyphs';
 import type { AssetSources } from './assetSources';
 import { groupValues } from './groupValues';
+import { loadLicenseTexts } from './licenses';
 import { loadCountedWords } from './loadCountedWords';
 
 function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
@@ -41,5 +42,6 @@ export function loadAssetSources(): AssetSources {
     radicals: loadRadicals(),
     volumes: loadVolumes(),
     levelLists,
+    licenseTexts: loadLicenseTexts(),
   };
 }

@@ -1,9 +1,5 @@
-import type { Stroke } from '@inkgrid/core';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Glyph } from '../../components/glyph/Glyph';
-import { GlyphFrame } from '../../components/glyph/GlyphTile';
 import { joinStyles } from '../../components/joinStyles';
 import { Text } from '../../components/Text';
 import { useWindowLayout } from '../../components/useWindowLayout';
@@ -11,32 +7,9 @@ import { commonStrings } from '../../locales/common';
 import { profileStrings } from '../../locales/profiles';
 import { useStrings } from '../../locales/stringTable';
 import { spacing } from '../../theme/tokens';
-import { DemonstrationGlyph, useDemonstration } from '../characters/Demonstration';
-import { useCharacter } from '../characters/useCharacter';
+import { LogoCharacter } from '../characters/LogoCharacter';
 
 const FRAME_SIZES = { short: 54, phone: 112, tablet: 168 };
-
-function AnimatedGlyph({ strokes }: { strokes: readonly Stroke[] }): ReactNode {
-  return <DemonstrationGlyph demonstration={useDemonstration(strokes, !useReducedMotion())} />;
-}
-
-interface LogoCharacterProps {
-  code: string;
-  size: number;
-  isAnimated?: boolean;
-}
-
-/** The logo is decoration, so its grid stays empty if the character cannot be loaded. */
-function LogoCharacter({ code, size, isAnimated }: LogoCharacterProps): ReactNode {
-  const resource = useCharacter(code);
-  const glyph = resource.status === 'ready' ? resource.value?.glyph : null;
-  const LogoGlyph = isAnimated ? AnimatedGlyph : Glyph;
-  return (
-    <GlyphFrame size={size} grid="mi">
-      {glyph && <LogoGlyph strokes={glyph.strokes} />}
-    </GlyphFrame>
-  );
-}
 
 /** On a short window the logo sits beside the text, so that the name field stays above the keyboard. */
 export function Welcome(): ReactNode {
