@@ -31,7 +31,9 @@ export function BottomSheet({ title, isTall, onClose, children }: Props): ReactN
           </Text>
           <IconButton label={strings.close} icon={X} color="secondaryText" onPress={onClose} />
         </View>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
       </View>
     </Overlay>
   );

@@ -54,7 +54,7 @@ export function Overlay({ onClose, children }: { onClose: () => void; children: 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

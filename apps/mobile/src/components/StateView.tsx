@@ -48,7 +48,7 @@ export function LoadingView(): ReactNode {
   const strings = useStrings(commonStrings);
   return (
     <View style={styles.state}>
-      <ActivityIndicator color={colors.accent} aria-label={strings.loading} />
+      <ActivityIndicator accessible color={colors.accent} aria-label={strings.loading} />
     </View>
   );
 }

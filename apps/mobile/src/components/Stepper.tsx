@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../locales/common';
 import { useStrings } from '../locales/stringTable';
 import { colors, radii } from '../theme/tokens';
@@ -18,6 +18,13 @@ interface Props {
 
 export function Stepper({ label, value, minimum, maximum, onChange }: Props): ReactNode {
   const strings = useStrings(commonStrings);
+
+  // The focus stays on the button, and iOS has no live regions.
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -25,9 +32,9 @@ export function Stepper({ label, value, minimum, maximum, onChange }: Props): Re
         icon={Minus}
         color="primary"
         isDisabled={value <= minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text preset="title" align="center" aria-live="polite" style={styles.value}>
+      <Text preset="title" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -35,7 +42,7 @@ export function Stepper({ label, value, minimum, maximum, onChange }: Props): Re
         icon={Plus}
         color="primary"
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -41,13 +41,15 @@ export function AnimatedStroke({ stroke, color, durationMs, testID }: Props): Re
     <G testID={testID}>
       <Defs>
         <ClipPath id={clipId}>
-          <Path d={stroke.outlinePath} clipRule="nonzero" />
+          <Path d={stroke.outlinePath} />
         </ClipPath>
       </Defs>
       <AnimatedPath
         {...INK_PROPS}
         d={createPolylinePath(line)}
         clipPath={`url(#${clipId})`}
+        // iOS and Android read the rule from the clipped element, and default to evenodd.
+        clipRule="nonzero"
         stroke={color}
         strokeWidth={BRUSH_WIDTH}
         strokeDasharray={[length, length + BRUSH_WIDTH]}
