@@ -1,29 +1,45 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import type { FilePicker, FileSharer, TemporaryFileStore } from './appServices';
 
 const UNIFORM_TYPES = { 'application/pdf': 'com.adobe.pdf', 'application/json': 'public.json' };
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
+function getTemporaryDirectory(): Directory {
+  return new Directory(Paths.cache, 'temporary');
+}
+
+/** Each file has its own directory, because a print job may still be reading an earlier namesake. */
+function createFileDirectory(): Directory {
+  const directory = new Directory(getTemporaryDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  return directory;
+}
+
+function accessFile<Result>(file: File, mode: FileMode, access: (handle: FileHandle) => Result): Result {
+  const handle = file.open(mode);
+  try {
+    return access(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 export const expoTemporaryFileStore: TemporaryFileStore = {
   async createFile(fileName) {
-    // Each file has its own directory, because a print job may still be reading an earlier namesake.
-    const file = new File(getExportDirectory(), randomUUID(), fileName);
-    file.create({ intermediates: true });
+    const file = new File(createFileDirectory(), fileName);
+    file.create();
     return {
-      appendBytes: async (bytes) => file.write(bytes, { append: true }),
+      // On a full disk, iOS's `file.write` with `append` raises an Objective-C exception instead of an error.
+      appendBytes: async (bytes) => accessFile(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
       close: async () => file.uri,
     };
   },
   async deleteFilesOlderThan(timestamp) {
-    const exportDirectory = getExportDirectory();
-    if (!exportDirectory.exists) return;
-    for (const entry of exportDirectory.list()) {
+    const directory = getTemporaryDirectory();
+    if (!directory.exists) return;
+    for (const entry of directory.list()) {
       if ((entry.info().modificationTime ?? 0) < timestamp) entry.delete();
     }
   },
@@ -43,18 +59,16 @@ export const expoFilePicker: FilePicker = {
     if (result.canceled) return null;
     const [{ name, uri }] = result.assets;
     const file = new File(uri);
+    // The picker never deletes its copy, so the copy goes where deleteFilesOlderThan finds it.
+    await file.move(createFileDirectory());
     return {
       name,
       byteLength: file.size,
-      async readBytes(offset, length) {
-        const handle = file.open(FileMode.ReadOnly);
-        try {
+      readBytes: async (offset, length) =>
+        accessFile(file, FileMode.ReadOnly, (handle) => {
           handle.offset = offset;
           return handle.readBytes(length);
-        } finally {
-          handle.close();
-        }
-      },
+        }),
     };
   },
 };
