@@ -3,6 +3,8 @@ import { completeTerms, findTerms, type TermTable } from './termTable';
 
 const MAX_COMPLETION_COUNT = 8;
 const COMMON_ENTRY_COUNT = 3500;
+/** The entries of about the 7,000 commonest characters come before this one. */
+const FIRST_RARE_ENTRY_INDEX = 7500;
 /** Dropped from a phrase, so that "to eat" equals "eat". Alone, each is an ordinary word. */
 const STOP_WORDS = new Set(['a', 'an', 'the', 'to', 'of', 'be', 's', 'sb', 'sth']);
 /** Inflections to undo, in the order tried: dogs, boxes, flies, smiled, walked, running. */
@@ -36,6 +38,11 @@ function findWord(table: TermTable, word: string): Postings {
     : stemPostings.concat(ownPostings);
 }
 
+function moveRareEntriesLast(postings: Postings): Postings {
+  const isRare = (entryIndex: number): boolean => entryIndex >= FIRST_RARE_ENTRY_INDEX;
+  return postings.filter((entryIndex) => !isRare(entryIndex)).concat(postings.filter(isRare));
+}
+
 /** The entries of the Chinese word that means the phrase `words`, then those whose meaning has every one. */
 export function searchEnglish(table: TermTable, words: readonly string[]): Postings {
   if (words.length === 0) return [];
@@ -45,9 +52,9 @@ export function searchEnglish(table: TermTable, words: readonly string[]): Posti
     const postings = new Set(findWord(table, word));
     matches = matches.filter((entryIndex) => postings.has(entryIndex));
   }
-  return words.length > 1 ? findWord(table, words.join('')).concat(matches) : matches;
+  return moveRareEntriesLast(words.length > 1 ? findWord(table, words.join('')).concat(matches) : matches);
 }
 
 export function completeEnglish(table: TermTable, prefix: string): Postings {
-  return completeTerms(table, prefix, MAX_COMPLETION_COUNT).flat();
+  return moveRareEntriesLast(completeTerms(table, prefix, MAX_COMPLETION_COUNT).flat());
 }

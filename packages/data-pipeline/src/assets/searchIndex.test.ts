@@ -126,6 +126,22 @@ describe('search by English', () => {
     expect(searchFirst(query, 1)).toBe(expectedCode);
   });
 
+  it.each(['fire', 'water', 'horses', 'mountai'])(
+    'lists rare characters after common ones for "%s"',
+    (query) => {
+      // A polyphone's further reading has a rank of its own.
+      const ranks = index.searchText(query).flatMap(({ code, reading }) => {
+        const rank = allCodes.indexOf(code);
+        return characters[rank].pinyin[0] === reading ? [rank] : [];
+      });
+
+      const firstRareIndex = ranks.findIndex((rank) => rank >= 8000);
+
+      expect(firstRareIndex).toBeGreaterThan(0);
+      expect(Math.min(...ranks.slice(firstRareIndex))).toBeGreaterThan(6000);
+    },
+  );
+
   it('lists the pinyin and then the English matches of a query that is both', () => {
     expect(search('sun')).toMatch(/^孙.*日/u);
   });

@@ -22,6 +22,9 @@ export type Progress = z.infer<typeof progressSchema>;
 type DayCount = Progress['dayCounts'][number];
 
 function addDayCount(dayCounts: DayCount[], [localDay, count]: DayCount): DayCount[] {
+  // A restore adds every attempt in turn, and nearly all are of the latest day.
+  const latest = dayCounts.at(-1);
+  if (latest?.[0] === localDay) return dayCounts.slice(0, -1).concat([[localDay, latest[1] + count]]);
   const previousCount = dayCounts.find(([day]) => day === localDay)?.[1] ?? 0;
   const otherDayCounts = dayCounts.filter(([day]) => day !== localDay).slice(1 - MAX_DAY_COUNT);
   return [...otherDayCounts, [localDay, previousCount + count]];
