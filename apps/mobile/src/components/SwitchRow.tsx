@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { colors } from '../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows } from '../theme/tokens';
 import type { IconShape } from './Icon';
+import { joinStyles } from './joinStyles';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
@@ -26,16 +27,23 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
       <Row
         {...rowProps}
         trailing={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch
-              value={value}
-              trackColor={{ false: colors.ghost, true: colors.accent }}
-              thumbColor={colors.card}
-              ios_backgroundColor={colors.ghost}
-            />
+          <View style={joinStyles(styles, 'track', { on: value })}>
+            <View style={styles.thumb} />
           </View>
         }
       />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, backgroundColor: colors.ghost, borderRadius: radii.round },
+  on: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: 22,
+    height: 22,
+    backgroundColor: colors.card,
+    borderRadius: radii.round,
+    boxShadow: shadows.raised,
+  },
+});

@@ -10,8 +10,7 @@ export const backupStrings = defineStrings({
     title: '备份和恢复',
     restoreOnlyTitle: '从备份恢复',
     backUpTitle: '备份',
-    backUpMessage:
-      '把所有学习者的练习记录、收藏、测验、词语表、字帖和设置存成一个文件，发到网盘或另一台手机。',
+    backUpMessage: '把所有学习者的练习记录、收藏、测验、词单、字帖和设置存成一个文件，发到网盘或另一台手机。',
     share: '导出备份',
     restoreTitle: '恢复',
     restoreMessage: '选一个墨格导出的备份文件。里面的学习者会添加进来，手机上已有的不会被覆盖。',
@@ -30,7 +29,7 @@ export const backupStrings = defineStrings({
       attemptCount: (count: number) => `${count} 次练习`,
       favoriteCount: (count: number) => `${count} 个收藏`,
       testCount: (count: number) => `${count} 次测验`,
-      wordListCount: (count: number) => `${count} 份词语表`,
+      wordListCount: (count: number) => `${count} 份词单`,
       sheetCount: (count: number) => `${count} 份字帖`,
     },
     countSeparator: '，',

@@ -43,7 +43,7 @@ export const characterStrings = defineStrings({
     } satisfies BalanceLabels,
     joinClauses: (first: string, second: string) => `${first}，${second}`,
     radicalSummary: (radical: string, residualCount: number) =>
-      `部首是“${radical}”，再查 ${residualCount} 画。`,
+      residualCount === 0 ? '它本身就是部首。' : `部首是“${radical}”，再查 ${residualCount} 画。`,
     dictionaryRadical: (radical: string) => `有的字典归在“${radical}”部。`,
     unnamedComponent: '部件',
     play: '播放',

@@ -26,7 +26,7 @@ export const profileStrings = defineStrings({
     openSwitcher: (name: string) => `${name}，切换学习者`,
     delete: '删除这位学习者',
     deleteTitle: (name: string) => `删除“${name}”？`,
-    deleteMessage: '这位学习者的练习记录、测验、收藏、词语表、字帖和设置都会删除，不能撤销。',
+    deleteMessage: '这位学习者的练习记录、测验、收藏、词单、字帖和设置都会删除，不能撤销。',
   },
   en: {
     welcome: 'Welcome to Inkgrid',

@@ -57,6 +57,6 @@ export const progressStrings = defineStrings({
     kinds: { practice: 'Practice', dictation: 'Dictation', test: 'Test' },
     score: (score) => `Score ${score}`,
     givenUp: 'Did not know',
-    viewCharacter: 'Stroke order',
+    viewCharacter: 'Watch',
   },
 });

@@ -11,7 +11,7 @@ export const recoveryStrings = defineStrings({
       history: '练习记录',
       favorites: '收藏',
       tests: '测验',
-      wordLists: '词语表',
+      wordLists: '词单',
       sheets: '字帖',
       definitions: '在线释义',
     },

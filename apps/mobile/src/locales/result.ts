@@ -45,7 +45,7 @@ export const resultStrings = defineStrings({
     scoreUnit: '/ 100',
     grades: { excellent: 'Excellent', good: 'Well done', passed: 'Passed', failed: 'Keep practising' },
     firstTries: (count, total) => `First try ${count}/${total}`,
-    structureScore: (score) => `Structure ${score}`,
+    structureScore: (score) => `Structure\u00a0${score}`,
     myInk: 'My writing',
     replay: 'Replay my writing',
     model: 'Model',

@@ -6,7 +6,7 @@ export const settingsStrings = defineStrings({
     profileSection: (name: string) => `${name}的设置`,
     schooling: '学制和年级',
     grid: '默认格子',
-    gridHints: { mi: '横、竖中线和两条斜线', tian: '只有横、竖中线' },
+    gridHints: { mi: '辅助线多，判得宽一些', tian: '只有十字线，判得严一些' },
     mode: '默认练法',
     modeHints: {
       follow: '每次显示要写的那一笔',
@@ -30,7 +30,7 @@ export const settingsStrings = defineStrings({
     reset: '清空练习记录',
     resetTitle: (name: string) => `清空“${name}”的练习记录？`,
     resetMessage:
-      '会清空：每次练习的笔迹和得分、进步统计、测验。不能撤销。\n\n会保留：收藏、词语表、字帖、设置，以及其他学习者的全部内容。',
+      '会清空：每次练习的笔迹和得分、进步统计、测验。不能撤销。\n\n会保留：收藏、词单、字帖、设置，以及其他学习者的全部内容。',
     resetConfirm: '清空',
     resetDone: '练习记录已清空',
   },
@@ -39,7 +39,7 @@ export const settingsStrings = defineStrings({
     profileSection: (name) => `Settings for ${name}`,
     schooling: 'School and grade',
     grid: 'Default grid',
-    gridHints: { mi: 'A cross and both diagonals', tian: 'A cross only' },
+    gridHints: { mi: 'More guide lines; easier checking', tian: 'A cross only; stricter checking' },
     mode: 'Default mode',
     modeHints: {
       follow: 'Shows the next stroke',
@@ -54,7 +54,7 @@ export const settingsStrings = defineStrings({
         title: 'Lenient placement',
         subtitle: 'With the model hidden, strokes may sit slightly off',
       },
-      soundEnabled: { title: 'Sound', subtitle: 'Dictation speaks by itself' },
+      soundEnabled: { title: 'Sound', subtitle: 'Reads each word aloud in dictation' },
       hapticsEnabled: { title: 'Haptics', subtitle: 'A light tap for each correct stroke' },
     },
     generalSection: 'General',

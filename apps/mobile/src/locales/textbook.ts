@@ -13,6 +13,14 @@ const EN_LIST_TYPES: Record<ListType, string> = {
 /** The sections that number their lessons apart from the reading lessons. */
 const EN_SECTIONS: Partial<Record<string, string>> = { 识字: 'Literacy', 汉语拼音: 'Pinyin' };
 
+/** An edition reads `统编版（根据2022年版课程标准修订），2026年秋` or `统编版（修订前），2026年春`. */
+function translateEdition(edition: string): string {
+  const printing = /(\d{4})年([春秋])$/.exec(edition);
+  if (!printing) return `Edition: ${edition}`;
+  const revision = edition.includes('修订前') ? 'before its revision' : 'revised';
+  return `National edition, ${revision}, ${printing[2] === '春' ? 'spring' : 'autumn'} ${printing[1]}`;
+}
+
 export const textbookStrings = defineStrings({
   zh: {
     title: '课本',
@@ -53,7 +61,7 @@ export const textbookStrings = defineStrings({
     volumeName: ({ grade, term }) => `Grade ${grade}, term ${term}`,
     lessonNumber: ({ section, label }) => label && `${EN_SECTIONS[section] ?? 'Lesson'} ${label}`,
     unit: (unit) => `Unit ${unit}`,
-    edition: (edition) => `Edition: ${edition}`,
+    edition: translateEdition,
     inferredVolume: 'The 5-4 books use the 6-3 lists here.',
     current: 'Current',
     noCharacters: 'No new characters',

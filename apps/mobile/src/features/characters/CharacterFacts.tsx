@@ -3,13 +3,13 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { characterStrings } from '../../locales/character';
-import { levelTagStrings } from '../../locales/levelTags';
 import { useStrings } from '../../locales/stringTable';
 import { colors, spacing } from '../../theme/tokens';
 import { useSpeech } from '../speech/useSpeech';
+import { LevelTags } from './LevelTags';
 
 /** A voice gives a lone polyphone its commonest reading, so another reading is spoken in a word. */
 function getSpokenText(character: Character, item: ListItem): string {
@@ -30,20 +30,22 @@ function Fact({ name, value }: { name: string; value: string }): ReactNode {
   );
 }
 
+/** A narrow screen leaves the structure to its own card, and puts the levels under the meaning. */
 export function CharacterFacts({ character, item }: { character: Character; item: ListItem }): ReactNode {
   const strings = useStrings(characterStrings);
-  const levelTags = useStrings(levelTagStrings);
+  const { isNarrow } = useWindowLayout();
   const speak = useSpeech();
   const reading = item.reading ?? character.pinyin[0];
   const otherReadings = character.pinyin.filter((each) => each !== reading);
-  // Every preschool character is a primary one too, so only the earlier level is named.
-  const tags = character.levels
-    .filter((level) => level !== 'primary' || !character.levels.includes('pre'))
-    .flatMap((level) => levelTags[level] ?? []);
   return (
     <View style={styles.facts}>
       <View style={styles.reading}>
-        <Text preset="pinyinLarge" numberOfLines={1} adjustsFontSizeToFit style={styles.pinyin}>
+        <Text
+          preset={isNarrow ? 'pinyin' : 'pinyinLarge'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.pinyin}
+        >
           {reading}
         </Text>
         {speak && (
@@ -62,12 +64,8 @@ export function CharacterFacts({ character, item }: { character: Character; item
       )}
       <Fact name={strings.radical} value={character.radicalForm} />
       <Fact name={strings.strokes} value={String(character.totalStrokes)} />
-      <Fact name={strings.structure} value={strings.structures[character.structure]} />
-      <View style={styles.tags}>
-        {tags.map((tag) => (
-          <Tag key={tag} label={tag} />
-        ))}
-      </View>
+      {!isNarrow && <Fact name={strings.structure} value={strings.structures[character.structure]} />}
+      {!isNarrow && <LevelTags levels={character.levels} />}
     </View>
   );
 }
@@ -86,5 +84,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight, paddingTop: spacing.small },
 });

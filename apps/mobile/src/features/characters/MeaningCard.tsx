@@ -5,13 +5,16 @@ import { Card } from '../../components/Card';
 import { RubyWord } from '../../components/RubyWord';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { characterStrings } from '../../locales/character';
 import { useLanguage, useStrings } from '../../locales/stringTable';
 import { spacing } from '../../theme/tokens';
 import { getMeaningText } from './getMeaningText';
+import { LevelTags } from './LevelTags';
 
 export function MeaningCard({ character }: { character: Character }): ReactNode {
   const strings = useStrings(characterStrings);
+  const { isNarrow } = useWindowLayout();
   const meaning = getMeaningText(character.meaning, useLanguage());
   return (
     <Section title={strings.meaningAndWords}>
@@ -24,6 +27,7 @@ export function MeaningCard({ character }: { character: Character }): ReactNode 
             ))}
           </View>
         )}
+        {isNarrow && <LevelTags levels={character.levels} />}
       </Card>
     </Section>
   );
