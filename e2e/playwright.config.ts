@@ -13,6 +13,17 @@ const LOCALES = { zh: 'zh-CN', en: 'en-GB' };
 const executablePath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
+export function createServerConfig(port, expoFlags = '') {
+  return {
+    command: `npx expo start --localhost --port ${port} ${expoFlags}`,
+    cwd: '../apps/mobile/dev',
+    url: `http://localhost:${port}/status`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', CI: '1' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+  };
+}
+
 export default defineConfig({
   outputDir: process.env.E2E_RESULT_DIRECTORY ?? 'output/results',
   timeout: 240_000,
@@ -38,12 +49,5 @@ export default defineConfig({
       })),
     ),
   ],
-  webServer: {
-    command: `npx expo start --localhost --port ${PORT}`,
-    cwd: '../apps/mobile/dev',
-    url: `http://localhost:${PORT}/status`,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', CI: '1' },
-    reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
-  },
+  webServer: createServerConfig(PORT),
 });

@@ -50,7 +50,7 @@ test('sheet builder and preview', async ({ app }) => {
 
   await app.enterText(strings.textLabels.tracing, `${SIXTY_CHARACTERS}菜重芥姜`);
   await app.capture('sheet-builder-over-limit');
-  await app.enterText(strings.textLabels.tracing, '1. 银行 bank, 长大 𠀀');
+  await app.enterText(strings.textLabels.tracing, '1. 银行 bank, 长大 龘');
   await app.capture('sheet-builder-notices');
   await app.press(strings.leftHanded);
   await app.capture('sheet-builder-options');

@@ -2,6 +2,7 @@ import { commonStrings } from '../../apps/mobile/src/locales/common';
 import { homeStrings } from '../../apps/mobile/src/locales/home';
 import { levelStrings } from '../../apps/mobile/src/locales/levels';
 import { textbookStrings } from '../../apps/mobile/src/locales/textbook';
+import { createFirstProfile } from '../support/navigation';
 import { test } from '../support/test';
 
 test('home, textbook and level lists', async ({ app }) => {
@@ -35,4 +36,14 @@ test('home, textbook and level lists', async ({ app }) => {
   await app.capture('lesson-writing');
   await app.press(strings.listTypes.words);
   await app.capture('lesson-words');
+});
+
+test('a new profile without a grade', async ({ app }) => {
+  const { tabs } = app.getStrings(commonStrings);
+  await createFirstProfile(app, 'Emma', null);
+  await app.capture('home-level');
+  await app.press(tabs.Favorites);
+  await app.capture('favorites-empty');
+  await app.press(tabs.Progress);
+  await app.capture('progress-empty');
 });
