@@ -23,7 +23,8 @@ export interface Composition {
 
 const MAX_FIT_ERROR: FitError = { overall: 24, worstStroke: 65, uncovered: 70 };
 const MAX_MERGED_FRACTION = 0.6;
-const MAX_COLLISION_COUNT = 1;
+/** The typeface itself lets a long sweep cross into the next component now and then. */
+const MAX_GUIDED_COLLISION_COUNT = 1;
 
 const MAX_UNGUIDED_COMPONENT_COUNT = 4;
 const MAX_UNGUIDED_SELECTION_COST = 1.3;
@@ -85,6 +86,7 @@ function isFitAccepted({ fitError, components }: Composition): boolean {
 export function findDefect(composition: Composition, standardSequence: string): string | null {
   if (!isFitAccepted(composition)) return 'poorFit';
   if (composition.mergedFraction > MAX_MERGED_FRACTION) return 'mergedStrokes';
-  if (composition.collisionCount > MAX_COLLISION_COUNT) return 'collidingComponents';
+  const maxCollisionCount = composition.guide ? MAX_GUIDED_COLLISION_COUNT : 0;
+  if (composition.collisionCount > maxCollisionCount) return 'collidingComponents';
   return findGlyphFaults(renderStrokes(composition.strokes), standardSequence).at(0)?.rule ?? null;
 }
