@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../theme/tokens';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const TABLET_TILE_SCALE = 1.8;
 const NARROW_WINDOW_WIDTH = 350;
 
 export interface WindowLayout {
@@ -10,6 +11,8 @@ export interface WindowLayout {
   isShort: boolean;
   /** A small phone, or any phone whose text is enlarged. */
   isNarrow: boolean;
+  /** Multiplies the size of a list's character tiles, which are larger on a tablet. */
+  tileScale: number;
   /** The width inside a screen's insets, for content that is centred at the list width. */
   contentWidth: number;
 }
@@ -21,6 +24,7 @@ export function useWindowLayout(): WindowLayout {
     isLandscape: width > height,
     isShort: height < SHORT_WINDOW_HEIGHT,
     isNarrow: width / fontScale < NARROW_WINDOW_WIDTH,
+    tileScale: width >= sizes.tabletWidth ? TABLET_TILE_SCALE : 1,
     contentWidth: Math.min(width, sizes.listWidth) - 2 * spacing.inset,
   };
 }

@@ -48,6 +48,8 @@ export const sheetStrings = defineStrings({
     preview: '预览',
     saveSheet: '保存字帖',
     saved: '已保存',
+    saveAsNew: '另存为新字帖',
+    replaceSheet: (title: string) => `替换“${title}”`,
     editSheet: '修改字帖',
 
     livePreviewEmpty: '输入要写的字，这里就会显示字帖',
@@ -128,6 +130,8 @@ export const sheetStrings = defineStrings({
     preview: 'Preview',
     saveSheet: 'Save sheet',
     saved: 'Saved',
+    saveAsNew: 'Save as a new sheet',
+    replaceSheet: (title) => `Replace “${title}”`,
     editSheet: 'Edit the sheet',
 
     livePreviewEmpty: 'Your sheet appears here as you type',

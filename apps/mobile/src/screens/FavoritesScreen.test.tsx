@@ -61,6 +61,17 @@ it('restores a removed favourite with its errors on Undo', async () => {
   expect(screen.getByText('2 errors · Today')).toBeOnTheScreen();
 });
 
+it('keeps a favourite’s errors when its star is turned off and on again', async () => {
+  await openFavorites((dispatch) => storeAttempts(dispatch, '火', FAILED_DICTATION));
+  await pressControl(/^火,/);
+
+  await pressControl('Remove from favourites');
+  await pressControl('Add to favourites');
+  await pressControl('Back');
+
+  expect(screen.getByText('1 error · Today')).toBeOnTheScreen();
+});
+
 it('shows when a passed favourite is next due', async () => {
   await openFavorites(async (dispatch) => {
     await storeAttempts(dispatch, '火', FAILED_DICTATION);

@@ -26,6 +26,33 @@ describe('Sheet Builder', () => {
     expect(screen.getByDisplayValue(/^两 条 哪/)).toBeOnTheScreen();
   });
 
+  it('turns a lesson’s characters into their words on switching to a words sheet', async () => {
+    await renderApp();
+    await pressControl('Textbook');
+    await pressControl(/小蝌蚪找妈妈/);
+    await pressControl('Make sheet');
+
+    await pressControl('Pinyin to words');
+
+    expect(screen.getByDisplayValue(/哪里.*孩子/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Save as a new sheet', ['春夏', '秋冬']],
+    ['Replace “First”', ['秋冬']],
+  ])('asks before saving other characters over a saved sheet: %s', async (choice, expectedTexts) => {
+    const services = await openBuilder();
+    await enterText('Title', 'First');
+    await enterText('Characters', '春夏');
+    await pressControl('Save sheet');
+    await enterText('Characters', '秋冬');
+    await pressControl('Save sheet');
+
+    await pressControl(choice);
+
+    expect((await loadSavedSheets(services)).map((sheet) => sheet.text).sort()).toEqual(expectedTexts);
+  });
+
   it('asks for a character instead of previewing an empty sheet', async () => {
     await openBuilder();
 
@@ -118,6 +145,7 @@ describe('Sheet Builder', () => {
 
     await enterText('Characters', '火水');
     await pressControl('Save sheet');
+    await pressControl(/^Replace /);
     await pressControl('Back');
 
     expect(screen.queryByText('Sheet Builder')).toBeNull();

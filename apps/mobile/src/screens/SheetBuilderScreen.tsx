@@ -1,8 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Save from 'lucide-react-native/icons/save';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../components/Button';
@@ -16,7 +14,9 @@ import { useAppSelector } from '../features/appState/hooks';
 import { useSettings } from '../features/settings/useSettings';
 import { LivePreview } from '../features/sheets/LivePreview';
 import { ReadingPicker } from '../features/sheets/ReadingPicker';
+import { SaveSheetButton, useIsSheetSaved } from '../features/sheets/SaveSheetButton';
 import {
+  changeKind,
   createDraft,
   findTextFault,
   isTitleTooLong,
@@ -27,7 +27,6 @@ import { SheetOptionsForm } from '../features/sheets/SheetOptionsForm';
 import { selectSheet } from '../features/sheets/sheetsSlice';
 import { SheetTextField } from '../features/sheets/SheetTextField';
 import { SheetTitleField } from '../features/sheets/SheetTitleField';
-import { useSheetSaving } from '../features/sheets/useSheetSaving';
 import { sheetStrings } from '../locales/sheets';
 import { useStrings } from '../locales/stringTable';
 import { useServices } from '../services/ServicesContext';
@@ -48,18 +47,24 @@ export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} 
   /** Changing it remounts the form, which then shows the draft's text from the top. */
   const [formKey, setFormKey] = useState(0);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { isSaved, save } = useSheetSaving(draft);
+  const isSaved = useIsSheetSaved(draft);
 
   const textFault = findTextFault(draft);
   const isEmpty = textFault?.type === 'empty';
   const isEdited = draft !== initialDraft && draft.text.trim() !== '';
 
-  function submitDraft(action: () => void): void {
+  function validateDraft(): boolean {
     setHasSubmitted(true);
     Keyboard.dismiss();
+    const isValid = !textFault && !isTitleTooLong(draft.title);
     // Remounting the form scrolls it back to the fields, where the error is.
-    if (textFault || isTitleTooLong(draft.title)) setFormKey(formKey + 1);
-    else action();
+    if (!isValid) setFormKey(formKey + 1);
+    return isValid;
+  }
+
+  function rewriteDraft(rewrittenDraft: SheetDraft): void {
+    setDraft(rewrittenDraft);
+    setFormKey(formKey + 1);
   }
 
   return (
@@ -76,17 +81,11 @@ export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} 
       }
       footer={
         <ButtonRow>
-          <Button
-            variant="secondary"
-            icon={isSaved ? Check : Save}
-            label={isSaved ? strings.saved : strings.saveSheet}
-            isDisabled={isSaved}
-            onPress={() => submitDraft(save)}
-          />
+          <SaveSheetButton draft={draft} variant="secondary" validate={validateDraft} />
           <Button
             icon={Eye}
             label={strings.preview}
-            onPress={() => submitDraft(() => navigation.navigate('SheetPreview', { draft }))}
+            onPress={() => validateDraft() && navigation.navigate('SheetPreview', { draft })}
           />
         </ButtonRow>
       }
@@ -98,7 +97,7 @@ export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} 
               label={strings.kind}
               options={createOptions(strings.kinds)}
               value={draft.kind}
-              onChange={(kind) => setDraft({ ...draft, kind })}
+              onChange={(kind) => rewriteDraft(changeKind(draft, kind, prefill))}
             />
             <SheetTitleField
               title={draft.title}
@@ -109,10 +108,7 @@ export function SheetBuilderScreen({ route: { params: { prefill, sheetId } = {} 
               draft={draft}
               fault={isEmpty && !hasSubmitted ? null : textFault}
               onType={setDraft}
-              onRewrite={(rewrittenDraft) => {
-                setDraft(rewrittenDraft);
-                setFormKey(formKey + 1);
-              }}
+              onRewrite={rewriteDraft}
             />
             {!textFault && <ReadingPicker draft={draft} onChange={setDraft} />}
             <SheetOptionsForm options={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />

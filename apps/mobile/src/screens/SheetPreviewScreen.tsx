@@ -2,7 +2,6 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
 import { ResourceView } from '../components/Resource';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
@@ -11,7 +10,7 @@ import { ExportActions } from '../features/sheets/ExportActions';
 import type { SheetDraft } from '../features/sheets/sheetDraft';
 import { SheetPages } from '../features/sheets/SheetPages';
 import { useSheetLayout } from '../features/sheets/useSheetLayout';
-import { useSheetSaving } from '../features/sheets/useSheetSaving';
+import { SaveSheetButton } from '../features/sheets/SaveSheetButton';
 import { sheetStrings } from '../locales/sheets';
 import { useStrings } from '../locales/stringTable';
 import { spacing } from '../theme/tokens';
@@ -22,18 +21,12 @@ export function SheetPreviewScreen({ route }: StaticScreenProps<{ draft: SheetDr
   const navigation = useNavigation();
   const { contentWidth } = useWindowLayout();
   const resource = useSheetLayout(draft);
-  const { isSaved, save } = useSheetSaving(draft);
   return (
     <Screen
       title={strings.preview}
       trailing={
         <View style={styles.saveButton}>
-          <Button
-            variant="link"
-            label={isSaved ? strings.saved : strings.saveSheet}
-            isDisabled={isSaved}
-            onPress={save}
-          />
+          <SaveSheetButton draft={draft} variant="link" />
         </View>
       }
       footer={

@@ -10,6 +10,8 @@ const GRID_LINES: Record<Grid, string> = {
   mi: `${TIAN_LINES}M0 0L${BOX_SIZE} ${BOX_SIZE}M${BOX_SIZE} 0L0 ${BOX_SIZE}`,
 };
 const LARGE_BOX_SIZE = 120;
+const MIN_LINE_WIDTH = 0.7;
+const SIZE_PER_LINE_WIDTH = 300;
 
 /** The square part of the 1024 box that is visible. */
 export interface Viewport {
@@ -39,7 +41,7 @@ export function GlyphBox({ size, grid, viewport = FULL_VIEWPORT, testID, childre
         <Path
           d={GRID_LINES[grid]}
           stroke={colors.gridLine}
-          strokeWidth={unitsPerPoint * (isLarge ? 1 : 0.6)}
+          strokeWidth={unitsPerPoint * Math.max(MIN_LINE_WIDTH, size / SIZE_PER_LINE_WIDTH)}
           strokeDasharray={[unitsPerPoint * (isLarge ? 5 : 2), unitsPerPoint * (isLarge ? 4 : 2)]}
           fill="none"
         />

@@ -17,7 +17,7 @@ import { DemonstrationControls } from './DemonstrationControls';
 import { StrokeStrip } from './StrokeStrip';
 
 const PHONE_GLYPH_FRACTION = 0.6;
-const TABLET_GLYPH_SIZES = { portrait: 340, landscape: 400 };
+const TABLET_GLYPH_SIZES = { portrait: 340, landscape: 360 };
 
 interface Props {
   character: Character;

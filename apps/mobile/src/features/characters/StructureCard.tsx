@@ -41,7 +41,7 @@ function ComponentRow({ component, strokes, share }: ComponentRowProps): ReactNo
           </GlyphTile>
         )
       }
-      title={entry ? `${entry.code} ${entry.pinyin[0] ?? ''}` : strings.unnamedComponent}
+      title={entry ? `${entry.code} ${entry.pinyin[0] ?? ''}` : (component.code ?? strings.unnamedComponent)}
       value={share === undefined ? strokeCount : `${strokeCount} · ${Math.round(share * 100)}%`}
       onPress={
         entry

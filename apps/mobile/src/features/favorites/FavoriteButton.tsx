@@ -1,24 +1,33 @@
 import type { ListItem } from '@inkgrid/core';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { characterStrings } from '../../locales/character';
 import { useStrings } from '../../locales/stringTable';
 import { useAppDispatch, useAppSelector } from '../appState/hooks';
-import { selectIsFavorite } from './favoritesSlice';
-import { toggleFavorite } from './favoriteThunks';
+import { type Favorite, selectFavorite } from './favoritesSlice';
+import { restoreFavorite, toggleFavorite } from './favoriteThunks';
 
+/** The star. Turning it back on restores the errors and review schedule that turning it off removed. */
 export function FavoriteButton({ item }: { item: ListItem }): ReactNode {
   const strings = useStrings(characterStrings);
   const dispatch = useAppDispatch();
-  const isFavorite = useAppSelector((state) => selectIsFavorite(state, item.code));
+  const favorite = useAppSelector((state) => selectFavorite(state, item.code));
+  const removedFavorite = useRef<Favorite | undefined>(undefined);
+
+  function handlePress(): void {
+    const restorable = favorite ? undefined : removedFavorite.current;
+    dispatch(restorable?.code === item.code ? restoreFavorite(restorable) : toggleFavorite(item));
+    removedFavorite.current = favorite;
+  }
+
   return (
     <IconButton
-      label={isFavorite ? strings.removeFavorite : strings.addFavorite}
+      label={favorite ? strings.removeFavorite : strings.addFavorite}
       icon={Star}
-      color={isFavorite ? 'accent' : 'text'}
-      isFilled={isFavorite}
-      onPress={() => dispatch(toggleFavorite(item))}
+      color={favorite ? 'accent' : 'text'}
+      isFilled={favorite !== undefined}
+      onPress={handlePress}
     />
   );
 }

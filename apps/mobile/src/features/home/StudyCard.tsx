@@ -31,10 +31,13 @@ function ListPreview({ items, onShowAll }: PreviewProps): ReactNode {
   const strings = useStrings(homeStrings);
   const navigation = useNavigation();
   const { resumeIndex } = useListProgress(items);
-  const width = useWindowLayout().contentWidth - 2 * CARD_INSET;
-  const largeTiles = fitTiles(width, MIN_TILE_SIZES.large);
+  const { contentWidth, tileScale } = useWindowLayout();
+  const width = contentWidth - 2 * CARD_INSET;
+  const largeTiles = fitTiles(width, MIN_TILE_SIZES.large * tileScale);
   const { columnCount, tileSize } =
-    items.length <= ROW_COUNT * largeTiles.columnCount ? largeTiles : fitTiles(width, MIN_TILE_SIZES.small);
+    items.length <= ROW_COUNT * largeTiles.columnCount
+      ? largeTiles
+      : fitTiles(width, MIN_TILE_SIZES.small * tileScale);
   const isCut = items.length > ROW_COUNT * columnCount;
   const visibleCount = isCut ? ROW_COUNT * columnCount - 1 : items.length;
   const firstIndex = Math.min(resumeIndex - (resumeIndex % visibleCount), items.length - visibleCount);

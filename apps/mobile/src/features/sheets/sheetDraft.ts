@@ -73,6 +73,14 @@ export function appendSource(draft: SheetDraft, source: SheetSource): SheetDraft
   };
 }
 
+/** While the text is still the source's own, it changes with the kind: characters become their words. */
+export function changeKind(draft: SheetDraft, kind: SheetDraft['kind'], source?: SheetSource): SheetDraft {
+  const emptyDraft = { ...draft, text: '', readings: [] };
+  const isSourceText = source && draft.text === appendSource(emptyDraft, source).text;
+  const refilledDraft = isSourceText && appendSource({ ...emptyDraft, kind }, source);
+  return refilledDraft && refilledDraft.text !== draft.text ? refilledDraft : { ...draft, kind };
+}
+
 export function replaceText(draft: SheetDraft, text: string): SheetDraft {
   return { ...draft, text, readings: moveReadingOverrides(draft.readings, draft.text, text) };
 }
@@ -96,9 +104,11 @@ export function isTitleTooLong(title: string): boolean {
 }
 
 /** Whether `other` has all the content and options of `draft`. */
-export function isSameSheet(draft: SheetDraft, other: SheetDraft | undefined): boolean {
-  const fieldNames = Object.keys(draft) as (keyof SheetDraft)[];
+export function isSameSheet(draft: SheetDraft, other: SheetDraft): boolean {
+  const fieldNames = Object.keys(draft).filter(
+    (name) => name !== 'id' && name !== 'createdAt',
+  ) as (keyof SheetDraft)[];
   const serialize = (sheet: SheetDraft): string =>
     JSON.stringify(fieldNames.map((name) => (name === 'title' ? sheet.title.trim() : sheet[name])));
-  return other !== undefined && serialize(draft) === serialize(other);
+  return draft.text === other.text && serialize(draft) === serialize(other);
 }

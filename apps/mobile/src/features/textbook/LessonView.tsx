@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateView } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import { TileGrid } from '../../components/TileGrid';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { commonStrings } from '../../locales/common';
 import { useStrings } from '../../locales/stringTable';
 import { textbookStrings } from '../../locales/textbook';
@@ -75,6 +76,7 @@ export function LessonView({ lessonId, lesson }: { lessonId: LessonId; lesson: L
   const strings = useStrings(textbookStrings);
   const common = useStrings(commonStrings);
   const navigation = useNavigation();
+  const { tileScale } = useWindowLayout();
   const mainListType = findMainListType(lesson);
   const [listType, setListType] = useState(mainListType ?? 'writing');
   const items = getLessonItems(lesson, listType);
@@ -90,7 +92,7 @@ export function LessonView({ lessonId, lesson }: { lessonId: LessonId; lesson: L
   const cells = words ? (
     <WordCells words={words} />
   ) : (
-    <TileGrid minTileSize={MIN_TILE_SIZE}>
+    <TileGrid minTileSize={MIN_TILE_SIZE * tileScale}>
       {(size) =>
         items.map((item, index) => (
           <CharacterCell

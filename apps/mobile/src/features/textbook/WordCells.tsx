@@ -2,6 +2,7 @@ import { listWordItems, type Word } from '@inkgrid/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { spacing } from '../../theme/tokens';
 import { CharacterCell } from '../lists/CharacterCell';
 
@@ -10,6 +11,7 @@ const TILE_SIZE = 52;
 /** Words as joined cells, each of which opens its character. */
 export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
   const navigation = useNavigation();
+  const { tileScale } = useWindowLayout();
   const wordItems = words.map(listWordItems);
   const items = wordItems.flat();
   return (
@@ -20,7 +22,7 @@ export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
             <CharacterCell
               key={index}
               item={item}
-              size={TILE_SIZE}
+              size={Math.round(TILE_SIZE * tileScale)}
               onPress={() => navigation.navigate('Character', { items, index: items.indexOf(item) })}
             />
           ))}
