@@ -87,6 +87,8 @@ describe('shape', () => {
     ['a missing hook', VERTICAL_HOOK, VERTICAL, 'end', 'missingHook'],
     ['a hook to the wrong side', VERTICAL_HOOK, '500,150 500,850 540,800', 'end', 'missingHook'],
     ['an extra hook', VERTICAL, VERTICAL_HOOK, 'end', 'extraHook'],
+    ['a rounded extra hook', VERTICAL, '500,150 500,790 460,860 390,800', 'end', 'extraHook'],
+    ['a missing first leg', '480,400 600,400 600,700', '600,400 600,700', 'path', 'missingTurn'],
     ['a turn cut short', SMALL_TURN, '400,400 600,400', 'path', 'missingTurn'],
     ['a turn drawn as its chord', SMALL_TURN, '400,400 600,520', 'path', 'missingTurn'],
     ['an extra turn', '400,400 620,400', '400,400 600,400 595,540', 'path', 'extraTurn'],
@@ -102,6 +104,9 @@ describe('shape', () => {
     ['with a brush entry of its own', VERTICAL, '450,110 500,150 500,850'],
     ['without the brush exit', '500,150 500,850 470,875', VERTICAL],
     ['with the flick of a lifting finger', VERTICAL, '500,150 500,850 530,830'],
+    ['with a slip as the finger lands and lifts', HORIZONTAL, '240,485 200,500 800,500 755,485'],
+    ['as a 捺 whose foot turns up', '400,400 850,800', '400,400 780,810 850,730'],
+    ['without a minor first leg', '400,300 510,300 510,800 900,800', '510,300 510,800 900,800'],
     ['with a small hook', VERTICAL_HOOK, '500,150 500,850 465,835'],
     ['with a rounded corner', SMALL_TURN, '400,400 520,400 570,420 595,465 600,520'],
     ['with a slight tremor', HORIZONTAL, '200,500 300,488 400,512 500,488 600,512 700,488 800,500'],
@@ -176,6 +181,18 @@ describe('placement', () => {
     expect(check(medians, '300,560 700,560', fields).status).toBe('rejected');
     expect(check(medians, '300,560 700,560', { ...fields, acceptedStrokes })).toEqual(ACCEPTED);
   });
+
+  it.each([
+    ['a slanted dot written upright', '500,500 580,555', '540,480 540,580', 'accepted'],
+    ['a slanted dot written as a 撇', '500,500 580,555', '570,490 500,570', 'rejected'],
+    ['a short horizontal turned as far', '500,500 600,500', '520,460 577,542', 'rejected'],
+  ])(
+    '%s (median %s, ink %s) is rejected by default, and %s with lenient placement',
+    (_, median, ink, status) => {
+      expect(check(median, ink).status).toBe('rejected');
+      expect(check(median, ink, { placement: 'lenient' }).status).toBe(status);
+    },
+  );
 
   it('with lenient placement, still requires the hook', () => {
     expect(check(VERTICAL_HOOK, VERTICAL, { placement: 'lenient' })).toMatchObject({

@@ -21,7 +21,7 @@ function findRejection(input: CheckInput, comparison: Comparison, align: Alignme
   const target = align(comparison.model.samples);
   const positionFault = findPlacementFault(comparison.ink.samples, target, tolerance, placement);
   const otherFault =
-    findShapeFault(comparison, tolerance) ??
+    findShapeFault(comparison, tolerance, placement) ??
     findRelationFault(input, comparison) ??
     findShortfall(comparison, target, placement);
   const writtenStrokeIndex = findLaterStroke(input, comparison, align, Boolean(positionFault ?? otherFault));

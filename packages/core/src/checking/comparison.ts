@@ -1,4 +1,4 @@
-import { getDirectionCosine } from './directionRule';
+import { getDirectionCosine } from './directionCosine';
 import type { ModelStroke } from './modelStroke';
 import { isTap, type StrokeShape } from './strokeShape';
 

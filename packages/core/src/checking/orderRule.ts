@@ -45,7 +45,7 @@ function isCandidate(ink: readonly Point[], median: readonly Point[]): boolean {
 function passesAsLaterStroke(comparison: Comparison, target: readonly Point[]): boolean {
   return (
     !findPlacementFault(comparison.ink.samples, target, GRID_TOLERANCES.mi, 'lenient') &&
-    !findShapeFault(comparison, GRID_TOLERANCES.mi) &&
+    !findShapeFault(comparison, GRID_TOLERANCES.mi, 'lenient') &&
     !findShortfall(comparison, target, 'lenient')
   );
 }

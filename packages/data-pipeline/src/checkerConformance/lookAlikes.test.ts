@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { checkInk, loadMedians } from './testing/glyphChecks';
+import { checkInk, loadMedians, loadStrokes } from './testing/glyphChecks';
+import { drawAsTaught } from './testing/taughtStroke';
 
 /** Written character, expected character, deciding stroke number, detail, and the other stroke's number. */
 const CASES = [
@@ -46,11 +47,14 @@ describe.each(CASES)(
       },
     );
 
-    it(`has stroke ${strokeNumber} rejected after exact earlier strokes`, async () => {
-      const [inks, medians] = [await loadMedians(writtenCode), await loadMedians(expectedCode)];
+    it.each(['standard', 'lenient'] as const)(
+      `has stroke ${strokeNumber} rejected after exact earlier strokes with %s placement`,
+      async (placement) => {
+        const [inks, medians] = [await loadMedians(writtenCode), await loadMedians(expectedCode)];
 
-      expect(checkInk(medians, strokeIndex, inks[strokeIndex]).status).toBe('rejected');
-    });
+        expect(checkInk(medians, strokeIndex, inks[strokeIndex], { placement }).status).toBe('rejected');
+      },
+    );
 
     it('accepts the model stroke, which fits the earlier strokes as they snapped', async () => {
       const [inks, medians] = [await loadMedians(writtenCode), await loadMedians(expectedCode)];
@@ -86,3 +90,33 @@ it.each([...'己已未末土士刀力天夫午牛人入田由'])(
     expect(statuses).toEqual(inks.map(() => 'accepted'));
   },
 );
+
+it('rejects 末 written large for 未, although its second stroke is longer than the snapped first', async () => {
+  const inks = (await loadMedians('末')).map((median) =>
+    median.map(([x, y]) => [512 + 1.07 * (x - 512), y] as const),
+  );
+
+  expect(checkInk(await loadMedians('未'), 1, inks[1], { acceptedStrokes: [inks[0]] })).toMatchObject({
+    detail: { type: 'mustBeLonger' },
+  });
+});
+
+it('rejects 己 written high for 已, although its last stroke starts above the snapped second', async () => {
+  const inks = (await loadStrokes('己')).map((stroke) =>
+    drawAsTaught(stroke).map(([x, y]) => [x, y - 42] as const),
+  );
+
+  expect(checkInk(await loadMedians('已'), 2, inks[2], { acceptedStrokes: inks.slice(0, 2) })).toMatchObject({
+    detail: { type: 'mustCross' },
+  });
+});
+
+it.each([
+  [60, { status: 'accepted' }],
+  [130, { detail: { type: 'mustNotCross' } }],
+])('judges the last stroke of 记, started %i units high, as %j', async (offset, verdict) => {
+  const medians = await loadMedians('记');
+  const [x, y] = medians[4][0];
+
+  expect(checkInk(medians, 4, [[x, y - offset], ...medians[4]])).toMatchObject(verdict);
+});

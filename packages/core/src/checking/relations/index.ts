@@ -9,7 +9,7 @@ import { findOpeningFault } from './openingRule';
  * The first broken relation to an earlier stroke. These relations tell look-alike characters apart.
  *
  * A writer may relate a stroke to their own earlier ink, or to the medians that it snapped to on screen.
- * A relation counts as broken only when it is broken with both.
+ * So each rule measures the relation with both, and ink that matches its median always passes.
  */
 export function findRelationFault(input: CheckInput, comparison: Comparison): Rejection | null {
   return (

@@ -49,7 +49,7 @@ function judgeCrossing(modelOverhang: number, overhangs: readonly number[]): Str
 /** The model ends on the other stroke, and the ink runs through it or ends far from it. */
 function judgeTouching([overhang, ownOverhang]: readonly number[]): StrokeRelation | null {
   if (overhang >= MAX_TOUCH_GAP && ownOverhang >= MIN_DELIBERATE_OVERHANG) return 'mustNotCross';
-  return Math.abs(overhang) >= MIN_CLEAR_DISTANCE && ownOverhang <= -MIN_CLEAR_DISTANCE ? 'mustTouch' : null;
+  return Math.abs(overhang) >= MAX_TOUCH_GAP && ownOverhang <= -MIN_CLEAR_DISTANCE ? 'mustTouch' : null;
 }
 
 function findBrokenRelation(

@@ -1,7 +1,7 @@
 import { BOX_SIZE, getDistance, getPolylineLength, interpolatePoint, type Point } from '../../geometry';
-import type { CheckInput, Placement } from '../checkInput';
+import type { CheckInput } from '../checkInput';
 import type { Comparison } from '../comparison';
-import { getAngle, getHeading, RIGHT } from '../headings';
+import { getAngle, getChordHeading, RIGHT } from '../headings';
 import { createRejection, type Rejection } from '../verdict';
 import { getOwnInk } from './ownInk';
 
@@ -12,8 +12,8 @@ const MAX_CENTER_OFFSET = 0.06 * BOX_SIZE;
 const MAX_SPACING = 0.35 * BOX_SIZE;
 /** A smaller difference in the model is one of style, and does not make another character. */
 const MIN_LENGTH_DIFFERENCE = 0.15 * BOX_SIZE;
-/** The fraction of the model's difference that the ink must keep. Lenient placement rejects only a swap. */
-const MIN_KEPT_FRACTIONS: Record<Placement, number> = { standard: 0.4, lenient: 0 };
+/** The fraction of the model's difference that the ink must keep. */
+const MIN_KEPT_FRACTION = 0.4;
 
 function getSpan(points: readonly Point[]): number {
   return getDistance(points[0], points[points.length - 1]);
@@ -25,7 +25,7 @@ function getMidpoint(points: readonly Point[]): Point {
 
 function isHorizontal(points: readonly Point[]): boolean {
   return (
-    getAngle(getHeading(points[0], points[points.length - 1]), RIGHT) <= MAX_TILT &&
+    getAngle(getChordHeading(points), RIGHT) <= MAX_TILT &&
     getSpan(points) >= MIN_STRAIGHTNESS * getPolylineLength(points)
   );
 }
@@ -49,9 +49,11 @@ export function findLengthFault(input: CheckInput, { ink, model }: Comparison): 
   if (Math.abs(modelDifference) < MIN_LENGTH_DIFFERENCE) return null;
   const getKeptFraction = (other: readonly Point[]): number =>
     (getSpan(ink.vertices) - getSpan(other)) / modelDifference;
+  const snappedFraction = getKeptFraction(median);
+  const ownFraction = getKeptFraction(getOwnInk(input, otherStrokeIndex));
+  // Lengths that are swapped in the writer's own ink outweigh a smaller difference from the snapped stroke.
   const isBroken =
-    getKeptFraction(median) < MIN_KEPT_FRACTIONS.standard &&
-    getKeptFraction(getOwnInk(input, otherStrokeIndex)) < MIN_KEPT_FRACTIONS[input.placement];
+    Math.max(snappedFraction, ownFraction) < MIN_KEPT_FRACTION || snappedFraction + ownFraction < 0;
   const type = modelDifference > 0 ? 'mustBeLonger' : 'mustBeShorter';
   return isBroken ? createRejection('end', { type, otherStrokeIndex }) : null;
 }

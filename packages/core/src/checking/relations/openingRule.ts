@@ -15,6 +15,10 @@ const HALF_CLOSED = { min: 0.27, max: 0.75 };
 const CLOSED = { min: 0.65, max: Infinity };
 /** Protects faithful ink where a model's own closure is near a threshold. */
 const MIN_CLOSURE_ERROR = 0.15;
+/** In a component (记, 起) the closure makes no other character, so it must be off by more than a finger's error. */
+const MIN_COMPONENT_CLOSURE_ERROR = 0.35;
+/** The strokes of the opening and its side. */
+const FORM_STROKE_COUNT = 3;
 
 type Polyline = readonly Point[];
 
@@ -47,16 +51,22 @@ export function findOpeningFault(input: CheckInput, { ink, model }: Comparison):
   if (upperIndex < 0 || !formsOpening(opening, model.points)) return null;
   const modelClosure = getClosure(opening, model.points[0][1]);
   const inkTop = ink.points[0][1];
-  if (Math.abs(getClosure(opening, inkTop) - modelClosure) < MIN_CLOSURE_ERROR) return null;
+  const minError = input.medians.length > FORM_STROKE_COUNT ? MIN_COMPONENT_CLOSURE_ERROR : MIN_CLOSURE_ERROR;
+  if (Math.abs(getClosure(opening, inkTop) - modelClosure) < minError) return null;
 
   const form = [OPEN, HALF_CLOSED].find(({ max }) => modelClosure <= max) ?? CLOSED;
-  const openings = [opening, [getOwnInk(input, upperIndex), getOwnInk(input, lowerIndex)]];
-  if (openings.every((strokes) => getClosure(strokes, getVisibleTop(ink)) < form.min)) {
+  const ownOpening = [getOwnInk(input, upperIndex), getOwnInk(input, lowerIndex)];
+  // The form must be wrong in the writer's own ink, and by more than the snapped strokes make it right.
+  const getClosures = (y: number): number[] => {
+    const ownClosure = getClosure(ownOpening, y);
+    return [ownClosure, (ownClosure + getClosure(opening, y)) / 2];
+  };
+  if (Math.max(...getClosures(getVisibleTop(ink))) < form.min) {
     return form === CLOSED
       ? createRejection('start', { type: 'mustTouch', otherStrokeIndex: upperIndex })
       : createRejection('start', { type: 'mustCross', otherStrokeIndex: lowerIndex });
   }
-  if (openings.every((strokes) => getClosure(strokes, inkTop) > form.max)) {
+  if (Math.min(...getClosures(inkTop)) > form.max) {
     return form === OPEN
       ? createRejection('start', { type: 'mustNotCross', otherStrokeIndex: lowerIndex })
       : createRejection('start', { type: 'mustLeaveGap', otherStrokeIndex: upperIndex });

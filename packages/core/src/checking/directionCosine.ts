@@ -8,8 +8,6 @@ import {
 } from '../geometry';
 import { SAMPLE_COUNT, type StrokeShape } from './strokeShape';
 
-/** The specification's cosine of 0.7, as a shortfall from 1 so that a grid's tolerance can scale it. */
-const MAX_COSINE_SHORTFALL = 0.3;
 /** A direction spans this many samples, which averages out tremor. */
 const DIRECTION_SPAN = 10;
 /** Writers divide a stroke differently among its segments, so a direction may match this many samples away. */
@@ -63,8 +61,4 @@ export function getDirectionCosine(ink: StrokeShape, model: StrokeShape): number
     sum += bestCosine;
   }
   return sum / DIRECTION_COUNT;
-}
-
-export function meetsDirectionLimit(cosine: number, tolerance: number): boolean {
-  return 1 - cosine <= MAX_COSINE_SHORTFALL * tolerance;
 }
