@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 interface Props {
   title: string;
@@ -21,6 +22,13 @@ interface Props {
 
 export function Row({ title, subtitle, value, icon, leading, trailing, ...props }: Props): ReactNode {
   const { onPress, isDestructive } = props;
+  // Beside the title, a value would squeeze it until its words break.
+  const { isNarrow } = useWindowLayout();
+  const valueText = value !== undefined && (
+    <Text preset="caption" color="secondaryText" style={!isNarrow && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon shape={icon} color={isDestructive ? 'error' : 'accent'} />}
@@ -32,12 +40,9 @@ export function Row({ title, subtitle, value, icon, leading, trailing, ...props 
             {subtitle}
           </Text>
         )}
+        {isNarrow && valueText}
       </View>
-      {value !== undefined && (
-        <Text preset="caption" color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isNarrow && valueText}
       {trailing ?? (onPress && !isDestructive && <Chevron />)}
     </>
   );
@@ -86,6 +91,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   texts: { flex: 1, paddingVertical: spacing.tight },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   separator: { height: 1, marginLeft: spacing.inset, backgroundColor: colors.separator },
 });

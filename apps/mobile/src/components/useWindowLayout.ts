@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes, spacing } from '../theme/tokens';
+import { MAX_FONT_SCALE, sizes, spacing } from '../theme/tokens';
 
 const SHORT_WINDOW_HEIGHT = 700;
 const TABLET_TILE_SCALE = 1.8;
@@ -11,6 +11,8 @@ export interface WindowLayout {
   isShort: boolean;
   /** A small phone, or any phone whose text is enlarged. */
   isNarrow: boolean;
+  /** The factor by which text is enlarged, from 1. */
+  textScale: number;
   /** Multiplies the size of a list's character tiles, which are larger on a tablet. */
   tileScale: number;
   /** The width inside a screen's insets, for content that is centred at the list width. */
@@ -24,6 +26,7 @@ export function useWindowLayout(): WindowLayout {
     isLandscape: width > height,
     isShort: height < SHORT_WINDOW_HEIGHT,
     isNarrow: width / fontScale < NARROW_WINDOW_WIDTH,
+    textScale: Math.min(Math.max(1, fontScale), MAX_FONT_SCALE),
     tileScale: width >= sizes.tabletWidth ? TABLET_TILE_SCALE : 1,
     contentWidth: Math.min(width, sizes.listWidth) - 2 * spacing.inset,
   };

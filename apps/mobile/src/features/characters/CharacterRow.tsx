@@ -45,18 +45,20 @@ export function CharacterRow({
     >
       <CharacterTile code={code} size={TILE_SIZE} />
       <View style={styles.texts}>
-        <Text preset="pinyin">{pinyin}</Text>
+        <View style={styles.firstLine}>
+          <Text preset="pinyin">{pinyin}</Text>
+          {value !== undefined && (
+            <Text preset="caption" color="secondaryText">
+              {value}
+            </Text>
+          )}
+        </View>
         {detail ? (
-          <Text preset="caption" color="secondaryText" numberOfLines={subtitle === undefined ? 1 : 2}>
+          <Text preset="caption" color="secondaryText" numberOfLines={subtitle === undefined ? 1 : undefined}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text preset="caption" color="secondaryText">
-          {value}
-        </Text>
-      )}
       {hasChevron && <Chevron />}
     </Touchable>
   );
@@ -74,4 +76,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   texts: { flex: 1 },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
 });

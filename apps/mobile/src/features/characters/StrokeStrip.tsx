@@ -7,6 +7,7 @@ import { GlyphTile } from '../../components/glyph/GlyphTile';
 import { Text } from '../../components/Text';
 import { TileGrid } from '../../components/TileGrid';
 import { Touchable } from '../../components/Touchable';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { characterStrings } from '../../locales/character';
 import { useStrings } from '../../locales/stringTable';
 import { colors, spacing } from '../../theme/tokens';
@@ -38,8 +39,8 @@ const StrokeStep = memo(function StrokeStep(props: StepProps): ReactNode {
         <Glyph strokes={strokes.slice(0, strokeIndex)} />
         <Glyph strokes={[strokes[strokeIndex]]} color={colors.accent} />
       </GlyphTile>
-      <Text preset="small" align="center" maxFontSizeMultiplier={1.1}>
-        <Text preset="small" color="secondaryText" maxFontSizeMultiplier={1.1}>{`${strokeIndex + 1} `}</Text>
+      <Text preset="small" align="center">
+        <Text preset="small" color="secondaryText">{`${strokeIndex + 1} `}</Text>
         {name}
       </Text>
     </Touchable>
@@ -48,9 +49,11 @@ const StrokeStep = memo(function StrokeStep(props: StepProps): ReactNode {
 
 export function StrokeStrip({ demonstration }: { demonstration: Demonstration }): ReactNode {
   const { strokes, activeIndex, showStroke } = demonstration;
+  // A tile stays as wide as the longest word of a stroke's name.
+  const { textScale } = useWindowLayout();
   return (
     <Card>
-      <TileGrid minTileSize={MIN_TILE_SIZE}>
+      <TileGrid minTileSize={MIN_TILE_SIZE * textScale}>
         {(tileSize) =>
           strokes.map((_, index) => (
             <StrokeStep

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.tight,
     backgroundColor: colors.card,
   },
-  character: { flex: 1, marginRight: -spacing.medium },
+  character: { flex: 1, marginRight: -spacing.small },
   removal: {
     flex: 1,
     flexDirection: 'row',

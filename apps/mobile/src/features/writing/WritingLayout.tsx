@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinStyles } from '../../components/joinStyles';
 import { MirroringContext } from '../../components/mirroring';
 import { Column } from '../../components/Screen';
 import { useMeasuredSize } from '../../components/useMeasuredSize';
 import { useWindowLayout } from '../../components/useWindowLayout';
-import { MAX_FONT_SCALE, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { useSettings } from '../settings/useSettings';
 
 /** Room for a title and a two-line sentence, so that no verdict moves the grid. */
@@ -25,8 +25,7 @@ interface Props {
  */
 export function WritingLayout({ prompt, renderCanvas, feedback, controls }: Props): ReactNode {
   const { leftHanded } = useSettings();
-  const { isLandscape, isShort, contentWidth } = useWindowLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isLandscape, isShort, textScale, contentWidth } = useWindowLayout();
   const [area, measureArea] = useMeasuredSize();
 
   const canvas = (
@@ -39,9 +38,7 @@ export function WritingLayout({ prompt, renderCanvas, feedback, controls }: Prop
     </View>
   );
   const feedbackSlot = (
-    <View style={[styles.feedback, { height: FEEDBACK_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}>
-      {feedback}
-    </View>
+    <View style={[styles.feedback, { height: FEEDBACK_HEIGHT * textScale }]}>{feedback}</View>
   );
 
   return (
