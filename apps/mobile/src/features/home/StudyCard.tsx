@@ -1,5 +1,4 @@
 import type { ListItem } from '@inkgrid/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,7 +12,7 @@ import { useWindowLayout } from '../../components/useWindowLayout';
 import { homeStrings } from '../../locales/home';
 import { useStrings } from '../../locales/stringTable';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { CharacterCell } from '../lists/CharacterCell';
+import { ListCell } from '../lists/ListCell';
 import { useListProgress } from '../lists/useListProgress';
 
 const ROW_COUNT = 2;
@@ -29,7 +28,6 @@ interface PreviewProps {
 /** Two rows of the list, placed so that the next character to write is among them. */
 function ListPreview({ items, onShowAll }: PreviewProps): ReactNode {
   const strings = useStrings(homeStrings);
-  const navigation = useNavigation();
   const { resumeIndex } = useListProgress(items);
   const { contentWidth, tileScale } = useWindowLayout();
   const width = contentWidth - 2 * CARD_INSET;
@@ -44,13 +42,8 @@ function ListPreview({ items, onShowAll }: PreviewProps): ReactNode {
 
   return (
     <View style={styles.tiles}>
-      {items.slice(firstIndex, firstIndex + visibleCount).map((item, offset) => (
-        <CharacterCell
-          key={firstIndex + offset}
-          item={item}
-          size={tileSize}
-          onPress={() => navigation.navigate('Character', { items, index: firstIndex + offset })}
-        />
+      {items.slice(firstIndex, firstIndex + visibleCount).map((_, offset) => (
+        <ListCell key={firstIndex + offset} items={items} index={firstIndex + offset} size={tileSize} />
       ))}
       {isCut && (
         <Touchable

@@ -1,12 +1,11 @@
 import type { ListItem } from '@inkgrid/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { fitTiles, TILE_GAP } from '../../components/TileGrid';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { spacing } from '../../theme/tokens';
-import { CharacterCell } from './CharacterCell';
+import { ListCell } from './ListCell';
 
 const MIN_TILE_SIZE = 60;
 
@@ -17,7 +16,6 @@ interface Props {
 
 /** A virtualised grid whose characters open the Character screen. */
 export function CharacterGrid({ items, header }: Props): ReactNode {
-  const navigation = useNavigation();
   const { columnCount, tileSize } = fitTiles(useWindowLayout().contentWidth, MIN_TILE_SIZE);
   return (
     <FlatList
@@ -25,13 +23,7 @@ export function CharacterGrid({ items, header }: Props): ReactNode {
       data={items}
       numColumns={columnCount}
       keyExtractor={(item, index) => `${index}${item.code}`}
-      renderItem={({ item, index }) => (
-        <CharacterCell
-          item={item}
-          size={tileSize}
-          onPress={() => navigation.navigate('Character', { items, index })}
-        />
-      )}
+      renderItem={({ index }) => <ListCell items={items} index={index} size={tileSize} />}
       ListHeaderComponent={header}
       initialNumToRender={7}
       windowSize={5}

@@ -1,5 +1,5 @@
 import type { Radical, SearchIndex } from '@inkgrid/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { Column, LIST_CONTENT_STYLE } from '../../components/Screen';
@@ -72,6 +72,7 @@ function RadicalPicker({ radicals, onPick }: PickerProps): ReactNode {
 function RadicalResults({ index, radical }: { index: SearchIndex; radical: string }): ReactNode {
   const strings = useStrings(searchStrings);
   const [residualCount, setResidualCount] = useState<number | null>(null);
+  const results = useMemo(() => index.searchRadical(radical, residualCount), [index, radical, residualCount]);
   const options = [
     { value: null, label: strings.allCounts },
     ...index.listResidualCounts(radical).map((count) => ({ value: count, label: `+${count}` })),
@@ -89,7 +90,7 @@ function RadicalResults({ index, radical }: { index: SearchIndex; radical: strin
           />
         </Section>
       </Column>
-      <ResultList key={residualCount} results={index.searchRadical(radical, residualCount)} />
+      <ResultList results={results} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { SearchIndex } from '@inkgrid/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollColumn } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -14,6 +14,10 @@ export function StrokeCountSearch({ index }: { index: SearchIndex }): ReactNode 
   const strings = useStrings(searchStrings);
   const common = useStrings(commonStrings);
   const [strokeCount, setStrokeCount] = useState<number | null>(null);
+  const results = useMemo(
+    () => (strokeCount === null ? [] : index.searchStrokeCount(strokeCount)),
+    [index, strokeCount],
+  );
 
   if (strokeCount !== null) {
     return (
@@ -22,7 +26,7 @@ export function StrokeCountSearch({ index }: { index: SearchIndex }): ReactNode 
           title={common.strokeCount(strokeCount)}
           action={{ label: strings.changeCount, onPress: () => setStrokeCount(null) }}
         />
-        <ResultList results={index.searchStrokeCount(strokeCount)} />
+        <ResultList results={results} />
       </>
     );
   }

@@ -55,5 +55,5 @@ export const TextSearch = memo(function TextSearch({ index, query, onSearchByRad
     );
   }
   const isInTextOrder = !strokeCountMatch && extractHanCharacters(query).length > 0;
-  return <ResultList key={query} results={results} isInTextOrder={isInTextOrder} />;
+  return <ResultList results={results} isInTextOrder={isInTextOrder} />;
 });

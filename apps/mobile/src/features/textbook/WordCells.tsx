@@ -1,16 +1,14 @@
 import { listWordItems, type Word } from '@inkgrid/core';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { spacing } from '../../theme/tokens';
-import { CharacterCell } from '../lists/CharacterCell';
+import { ListCell } from '../lists/ListCell';
 
 const TILE_SIZE = 52;
 
 /** Words as joined cells, each of which opens its character. */
 export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
-  const navigation = useNavigation();
   const { tileScale } = useWindowLayout();
   const wordItems = words.map(listWordItems);
   const items = wordItems.flat();
@@ -19,11 +17,11 @@ export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
       {wordItems.map((word, wordIndex) => (
         <View key={wordIndex} style={styles.word}>
           {word.map((item, index) => (
-            <CharacterCell
+            <ListCell
               key={index}
-              item={item}
+              items={items}
+              index={items.indexOf(item)}
               size={Math.round(TILE_SIZE * tileScale)}
-              onPress={() => navigation.navigate('Character', { items, index: items.indexOf(item) })}
             />
           ))}
         </View>
