@@ -35,7 +35,7 @@ export const backupStrings = defineStrings({
     countSeparator: '，',
     noRecords: '还没有记录',
     addedOnly: '恢复只会添加，不会改动手机上已有的学习者。',
-    sameName: '已有同名的学习者，两位都会保留。',
+    sameName: '已有同名的学习者，两位都会保留。恢复的那位，名字后面会加上编号。',
     confirm: '恢复',
     restoredTitle: (count: number) => `已恢复 ${count} 位学习者`,
     restoredMessage: '点首页右上角的头像，就能切换学习者。',
@@ -88,7 +88,8 @@ export const backupStrings = defineStrings({
     countSeparator: ', ',
     noRecords: 'Nothing recorded yet',
     addedOnly: 'Restoring only adds profiles. Those on this phone stay as they are.',
-    sameName: 'This phone already has a profile of the same name. Both will be kept.',
+    sameName:
+      'This phone already has a profile of the same name. Both will be kept, and the restored one gets a number after its name.',
     confirm: 'Restore',
     restoredTitle: (count) => `Restored ${formatCount(count, 'profile')}`,
     restoredMessage: 'To switch profile, tap the avatar at the top of Home.',

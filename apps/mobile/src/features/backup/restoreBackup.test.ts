@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { createReadableFile } from '../../../dev/fakes/memoryFiles';
+import {
+  createBackupText,
+  createFile,
+  ignoreProgress,
+  listProfileKeys,
+  restoreFile,
+} from '../../../dev/testing/backupFiles';
 import {
   addProfile,
   addRowToEveryTable,
@@ -10,31 +16,11 @@ import {
 import { recordStorage } from '../../../dev/testing/storageRecorder';
 import { performAction, userActionArbitrary } from '../../../dev/testing/userActions';
 import { expectTotalsToEqualHistory, readProfileData, readUserData } from '../../../dev/testing/userData';
-import { ATTEMPTS_PER_PAGE } from '../history/attemptLog';
 import { selectCompletedCount } from '../history/historySelectors';
 import { selectActiveProfile, selectProfiles } from '../profiles/profilesSlice';
 import { MAX_BACKUP_BYTES } from './backupFormat';
-import { createBackup } from './createBackup';
 import { inspectBackup } from './inspectBackup';
 import { CHUNK_BYTES } from './readBackup';
-import { restoreBackup } from './restoreBackup';
-
-const ignoreProgress = () => undefined;
-
-async function createBackupText(app, onProgress = ignoreProgress) {
-  const { uri } = await app.dispatch(createBackup(onProgress));
-  return new TextDecoder().decode(app.fileStore.files.get(uri).bytes);
-}
-
-function createFile(text, name = 'backup.json') {
-  return createReadableFile(name, new TextEncoder().encode(text));
-}
-
-async function restoreFile(app, file, onProgress = ignoreProgress) {
-  const summary = await app.dispatch(inspectBackup(file, ignoreProgress));
-  await app.dispatch(restoreBackup(file, summary, onProgress));
-  await app.flush();
-}
 
 function editBackup(text, edit) {
   const backup = JSON.parse(text);
@@ -43,10 +29,6 @@ function editBackup(text, edit) {
 
 function sortKeys(text) {
   return editBackup(text, (backup) => Object.fromEntries(Object.entries(backup).sort()));
-}
-
-function listProfileKeys(storage) {
-  return [...storage.values.keys()].filter((key) => !key.startsWith('inkgrid/device/'));
 }
 
 let source;
@@ -108,7 +90,12 @@ describe('backup then restore', () => {
     await restoreFile(app, createFile(backupText));
     await restoreFile(app, createFile(backupText));
 
-    expect(app.select(selectProfiles)).toHaveLength(5);
+    expect(
+      app
+        .select(selectProfiles)
+        .map(({ name }) => name)
+        .sort(),
+    ).toEqual(['Emma 👩‍🎨', 'Emma 👩‍🎨 (2)', '小明', '小明 (2)', '小明 (3)']);
     expect(await readProfileData(await app.restart())).toEqual(expectedData);
   });
 
@@ -290,43 +277,5 @@ describe('an interrupted restore', () => {
 
     expect(listProfileKeys(app.storage)).toEqual([]);
     expect((await app.restart()).select(selectProfiles)).toEqual([]);
-  });
-});
-
-describe('a backup', () => {
-  it('reports a full disk', async () => {
-    const app = await launchAppWithProfile();
-    app.fileStore.isDiskFull = true;
-
-    await expect(app.dispatch(createBackup(ignoreProgress))).rejects.toMatchObject({ reason: 'diskFull' });
-  });
-
-  it('leaves out an attempt that is finished while it is written', async () => {
-    const sourceApp = await launchAppWithProfile();
-    await writeCharacter(sourceApp, '火');
-    const { createFile: createTemporaryFile } = sourceApp.fileStore;
-    sourceApp.fileStore.createFile = (name) =>
-      writeCharacter(sourceApp, '水').then(() => createTemporaryFile(name));
-    const app = await launchApp();
-
-    await restoreFile(app, createFile(await createBackupText(sourceApp)));
-
-    expect(app.select(selectCompletedCount)).toBe(1);
-  });
-
-  it('counts an unreadable log page as skipped and keeps the others', async () => {
-    const sourceApp = await launchAppWithProfile();
-    for (let count = 0; count < ATTEMPTS_PER_PAGE + 2; count++) await writeCharacter(sourceApp, '火');
-    await sourceApp.flush();
-    await sourceApp.storage.setItem(
-      listProfileKeys(sourceApp.storage).find((key) => key.endsWith('/attempts/0')),
-      '{',
-    );
-    const app = await launchApp();
-
-    const { skippedCount } = await sourceApp.dispatch(createBackup(ignoreProgress));
-    await restoreFile(app, createFile(await createBackupText(sourceApp)));
-
-    expect([skippedCount, app.select(selectCompletedCount)]).toEqual([1, 2]);
   });
 });

@@ -6,13 +6,14 @@ import { cleanupTable } from '../profiles/cleanupSlice';
 import { removeOwnerKeys } from '../profiles/cleanupThunks';
 import { loadActiveProfile } from '../profiles/profileLoading';
 import type { Profile } from '../profiles/profileSchema';
-import { profilesTable, selectActiveProfileId } from '../profiles/profilesSlice';
+import { profilesTable, selectActiveProfileId, selectProfiles } from '../profiles/profilesSlice';
 import { updatePreferences } from '../settings/preferencesSlice';
 import { attributeFailure, BackupError } from './backupError';
 import type { BackupEntry, ProgressListener } from './backupFormat';
 import type { BackupSummary } from './inspectBackup';
 import { ProfileImport } from './profileImport';
 import { readBackup } from './readBackup';
+import { renameNamesakes } from './renameNamesakes';
 
 /** Bypasses the write queue, which would keep a failed write for a retry instead of giving it up. */
 async function writeValues(storage: KeyValueStorage, writes: readonly StorageWrite[]): Promise<void> {
@@ -77,7 +78,7 @@ export function restoreBackup(
       }
       // Without a stored choice the oldest profile is the active one, and a restored profile may be older.
       dispatch(updatePreferences({ activeProfileId: selectActiveProfileId(getState()) ?? profiles[0]?.id }));
-      dispatch(profilesTable.putRows(DEVICE_OWNER_ID, profiles));
+      dispatch(profilesTable.putRows(DEVICE_OWNER_ID, renameNamesakes(profiles, selectProfiles(getState()))));
       await saveState();
       dispatch(cleanupTable.removeRows(DEVICE_OWNER_ID, profileIds));
       await dispatch(loadActiveProfile());

@@ -1,7 +1,13 @@
 import { isReviewDue, recordReviewPass } from '@inkgrid/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { countSchema, idSchema, listItemSchema, timestampSchema } from '../../store/fieldSchemas';
+import {
+  compileLazily,
+  countSchema,
+  idSchema,
+  listItemSchema,
+  timestampSchema,
+} from '../../store/fieldSchemas';
 import { createTable, type Rows } from '../../store/table';
 import type { RootState } from '../appState/rootReducer';
 import { isPassingAttempt, isRecallAttempt, type FinishedAttempt } from '../history/attempt';
@@ -32,7 +38,7 @@ function mergeFavorites(older: Favorite, newer: Favorite): Favorite {
 
 export const favoritesTable = createTable({
   name: 'favorites',
-  rowSchema: favoriteSchema,
+  rowSchema: compileLazily(favoriteSchema),
   maxPageLength: 4000,
   getRowId: (favorite) => favorite.code,
   mergeRows: mergeFavorites,

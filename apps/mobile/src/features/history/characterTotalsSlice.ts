@@ -1,6 +1,6 @@
 import { decodeStrokeMisses, type StrokeMiss } from '@inkgrid/core';
 import { z } from 'zod';
-import { codeSchema, countSchema, scoreSchema } from '../../store/fieldSchemas';
+import { codeSchema, compileLazily, countSchema, scoreSchema } from '../../store/fieldSchemas';
 import { createTable } from '../../store/table';
 import { attemptNumberSchema, isPassingAttempt, isRecallAttempt, type FinishedAttempt } from './attempt';
 import { getLogPageIndex } from './attemptLog';
@@ -45,7 +45,7 @@ function sumTotals(older: CharacterTotals, newer: CharacterTotals): CharacterTot
 
 export const characterTotalsTable = createTable({
   name: 'characterTotals',
-  rowSchema: characterTotalsSchema,
+  rowSchema: compileLazily(characterTotalsSchema),
   maxPageLength: 4000,
   getRowId: (totals) => totals.code,
   mergeRows: (older, newer) =>

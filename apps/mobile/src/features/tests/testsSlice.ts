@@ -2,6 +2,7 @@ import { LEVEL_IDS } from '@inkgrid/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
+  compileLazily,
   countSchema,
   idSchema,
   lessonIdSchema,
@@ -48,7 +49,7 @@ export type Test = z.infer<typeof testSchema>;
 
 export const testsTable = createTable({
   name: 'tests',
-  rowSchema: testSchema,
+  rowSchema: compileLazily(testSchema),
   maxPageLength: 8000,
   getRowId: (test) => test.id,
 });
