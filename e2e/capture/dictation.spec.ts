@@ -1,13 +1,8 @@
+import { findRareCode } from '../../apps/mobile/dev/testing/findCharacter';
 import { commonStrings } from '../../apps/mobile/src/locales/common';
 import { dictationStrings } from '../../apps/mobile/src/locales/dictation';
 import { practiceStrings } from '../../apps/mobile/src/locales/practice';
-import {
-  openTests,
-  pasteMessage,
-  pressAfterInterval,
-  skipCharacter,
-  waitForQuestion,
-} from '../support/dictation';
+import { openTests, pasteMessage, skipCharacter, waitForQuestion } from '../support/dictation';
 import { openCharacter } from '../support/navigation';
 import { test } from '../support/test';
 
@@ -16,7 +11,7 @@ test('dictation of a lesson', async ({ app }) => {
   const medians = await app.loadMedians('条');
   await app.open('sample');
   await app.press(app.getStrings(commonStrings).dictation);
-  await pressAfterInterval(app, strings.giveUp);
+  await app.press(strings.giveUp);
   await app.capture('dictation-demonstration', 2000);
 
   await app.press(strings.next);
@@ -25,6 +20,11 @@ test('dictation of a lesson', async ({ app }) => {
   await app.capture('dictation-item');
   await app.drawStroke(medians[5]);
   await app.capture('dictation-rejected', 0);
+
+  await app.press(app.getStrings(commonStrings).close);
+  await app.capture('dictation-finish-dialog');
+  await app.press(strings.finish);
+  await app.capture('dictation-partial-result');
 });
 
 test('dictation of words', async ({ app }) => {
@@ -32,7 +32,7 @@ test('dictation of words', async ({ app }) => {
   const strings = app.getStrings(dictationStrings);
   await app.open('sample');
   await openTests(app);
-  await pasteMessage(app, '一心一意 它们 㐀');
+  await pasteMessage(app, `一心一意(yī xīn yī yì) 它们 ${await findRareCode(({ glyph }) => !glyph)}`);
   await app.press(common.save);
   await app.press(common.dictation);
   await waitForQuestion(app, 'yī');

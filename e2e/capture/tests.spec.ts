@@ -38,6 +38,8 @@ test('tests', async ({ app }) => {
       await app.press(strings.start);
       await app.capture('tests-replace');
       await app.press(common.cancel);
+      await app.press(common.back);
+      await app.capture('home-resume');
       await app.press(strings.resume);
       await waitForQuestion(app, syllable);
     }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { BOX_SIZE, resamplePolyline } from '@inkgrid/core';
 import { openBuiltLibrary } from '@inkgrid/data-pipeline';
 import { expect } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../apps/mobile/src/components/doubleTap';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../output');
 const SAMPLES_PER_STROKE = 14;
@@ -14,6 +15,7 @@ export class AppDriver {
     this.touchSession = touchSession;
     this.language = language;
     this.screenshotDirectory = screenshotDirectory;
+    this.lastPressTime = 0;
   }
 
   /** `devOptions` is the dev entry's query string, such as `sample`. */
@@ -35,8 +37,12 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
+  /** Keeps a user's pace, since the app ignores the second tap of a double tap. */
   async press(label) {
+    const remainingMs = this.lastPressTime + DOUBLE_TAP_INTERVAL_MS - Date.now();
+    if (remainingMs > 0) await this.page.waitForTimeout(remainingMs);
     await this.getControl(label).tap();
+    this.lastPressTime = Date.now();
   }
 
   async enterText(label, text) {

@@ -2,9 +2,6 @@ import { dictationStrings } from '../../apps/mobile/src/locales/dictation';
 import { homeStrings } from '../../apps/mobile/src/locales/home';
 import { wordListStrings } from '../../apps/mobile/src/locales/wordLists';
 
-/** Longer than the interval in which the app ignores the second tap of a double tap. */
-const TAP_INTERVAL_MS = 600;
-
 /** Resolves to the syllable that is asked for, once it matches the regular expression source `syllablePattern`. */
 export async function waitForQuestion(app, syllablePattern) {
   const pattern = new RegExp(
@@ -15,17 +12,11 @@ export async function waitForQuestion(app, syllablePattern) {
   return pattern.exec(label)[1];
 }
 
-export async function pressAfterInterval(app, label) {
-  await app.getControl(label).waitFor();
-  await app.page.waitForTimeout(TAP_INTERVAL_MS);
-  await app.press(label);
-}
-
 /** Gives up the current character, and leaves its demonstration. */
 export async function skipCharacter(app) {
   const strings = app.getStrings(dictationStrings);
-  await pressAfterInterval(app, strings.giveUp);
-  await pressAfterInterval(app, new RegExp(`^(${strings.next}|${strings.seeResult})$`));
+  await app.press(strings.giveUp);
+  await app.press(new RegExp(`^(${strings.next}|${strings.seeResult})$`));
 }
 
 export async function openTests(app) {

@@ -32,13 +32,7 @@ export async function answerQuestion(code, options) {
   await advanceTime();
 }
 
-/** Waits out the interval in which the control ignores the second tap of a double tap. */
-export async function pressAfterInterval(label) {
-  await advanceTime(500);
-  await pressControl(label);
-}
-
 export async function giveUpQuestion() {
-  await pressAfterInterval('I don’t know');
-  await pressAfterInterval(/^(Next|See result)$/);
+  await pressControl('I don’t know');
+  await pressControl(/^(Next|See result)$/);
 }

@@ -4,13 +4,14 @@ import {
   getPromptLabel,
   giveUpQuestion,
   openWordList,
-  pressAfterInterval,
   saveList,
 } from '../../dev/testing/dictation';
-import { drawStroke, layOutCanvas, loadMedians } from '../../dev/testing/drawing';
+import { drawStroke, layOutCanvas, loadMedians, writeCharacter } from '../../dev/testing/drawing';
 import { loadStoredStore, openCharacter, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { doubleTapControl } from '../../dev/testing/taps';
 import { selectFavorites } from '../features/favorites/favoritesSlice';
 import { loadAttempt } from '../features/history/historyQueries';
+import { setLanguage } from '../features/settings/preferencesSlice';
 import { updateSettings } from '../features/settings/settingsSlice';
 
 async function openCharacterDictation(code, options) {
@@ -61,16 +62,19 @@ describe('one character', () => {
     ]).toEqual([null, null, null]);
   });
 
-  it('shows a meaning cue where the word fits several characters', async () => {
-    await openCharacterDictation('她');
+  it('keeps its result open on a double tap of See result', async () => {
+    await openCharacterDictation('火');
+    await pressControl('I don’t know');
 
-    expect(screen.getByText('Meaning: she')).toBeOnTheScreen();
+    await doubleTapControl('See result', 'Done');
+
+    expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
   });
 
   it('saves "I don’t know" as a failure with score 0, and demonstrates the character', async () => {
     const services = await openCharacterDictation('火');
 
-    await pressAfterInterval('I don’t know');
+    await pressControl('I don’t know');
 
     expect(screen.getByTestId('demonstrated-stroke-1')).toBeOnTheScreen();
     expect(await loadOutcome(services)).toMatchObject({
@@ -86,6 +90,91 @@ describe('one character', () => {
     await pressControl('Close');
 
     expect(await loadOutcome(services)).toMatchObject({ attempt: { state: 'abandoned' }, favorites: [] });
+  });
+});
+
+describe('the meaning cue', () => {
+  async function openChineseDictation(entry) {
+    await renderApp({
+      prepare(dispatch) {
+        dispatch(saveList('Monday', [entry]));
+        dispatch(setLanguage('zh'));
+      },
+    });
+    for (const label of ['测验', /^全部词单/, /^Monday,/, '听写']) await pressControl(label);
+  }
+
+  it('is shown in Chinese where the word fits several characters', async () => {
+    await openChineseDictation('她们 tā men');
+
+    expect(screen.getByText(/^意思：/)).toBeOnTheScreen();
+  });
+
+  it('is not shown in Chinese where the word identifies the character', async () => {
+    await openChineseDictation('脑袋 nǎo dai');
+
+    expect(screen.queryByText(/^意思：/)).toBeNull();
+  });
+
+  it('is shown in English even where the word identifies the character', async () => {
+    await openWordDictation(['脑袋 nǎo dai']);
+
+    expect(screen.getByText(/^Meaning: .*brain/)).toBeOnTheScreen();
+  });
+});
+
+describe('closing after an answer', () => {
+  async function closeDuringSecondCharacter() {
+    const services = await openWordDictation(['大人 dà rén', '火山 huǒ shān']);
+    await answerQuestion('大');
+    await drawStroke((await loadMedians('人'))[0]);
+    await pressControl('Close');
+    return services;
+  }
+
+  it('continues at the same character on Keep going', async () => {
+    await closeDuringSecondCharacter();
+
+    await pressControl('Keep going');
+
+    expect(getPromptLabel()).toBe('dà 大, rén character to write');
+  });
+
+  it('shows the result so far on Finish', async () => {
+    await closeDuringSecondCharacter();
+
+    await pressControl('Finish');
+
+    expect(screen.getByText('1/1')).toBeOnTheScreen();
+    expect(screen.getByText('3 more not asked')).toBeOnTheScreen();
+  });
+
+  it('gives the unfinished character no penalty', async () => {
+    const services = await closeDuringSecondCharacter();
+
+    await pressControl('Finish');
+
+    expect((await loadOutcome(services)).favorites).toEqual([]);
+  });
+
+  it('counts a character that is still being demonstrated', async () => {
+    await openWordDictation(['大人 dà rén']);
+    await pressControl('I don’t know');
+    await pressControl('Close');
+
+    await pressControl('Finish');
+
+    expect(screen.getByText('0/1')).toBeOnTheScreen();
+  });
+
+  it('shows the result without asking in the pause after the last character', async () => {
+    await openWordDictation(['大人 dà rén']);
+    await answerQuestion('大');
+    await writeCharacter('人');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('2/2')).toBeOnTheScreen();
   });
 });
 
@@ -116,13 +205,20 @@ describe('speech', () => {
 });
 
 describe('whole words', () => {
-  it('fills a slot with each finished character, and speaks the word once', async () => {
-    const { speechSynthesizer } = await openWordDictation(['大人 dà rén']);
+  it('fills a slot with each finished character', async () => {
+    await openWordDictation(['大人 dà rén']);
     expect(getPromptLabel()).toBe('dà character to write, rén blank');
 
     await answerQuestion('大');
 
     expect(getPromptLabel()).toBe('dà 大, rén character to write');
+  });
+
+  it('speaks the word once, not for each character', async () => {
+    const { speechSynthesizer } = await openWordDictation(['大人 dà rén']);
+
+    await answerQuestion('大');
+
     expect(speechSynthesizer.speak.mock.calls).toEqual([['大人']]);
   });
 
@@ -136,9 +232,9 @@ describe('whole words', () => {
 
   it('does not give up the next character on a double tap of Next', async () => {
     await openWordDictation(['大人 dà rén']);
-    await giveUpQuestion();
-
     await pressControl('I don’t know');
+
+    await doubleTapControl('Next', 'I don’t know');
 
     expect(getPromptLabel()).toBe('dà 大, rén character to write');
   });

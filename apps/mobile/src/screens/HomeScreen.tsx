@@ -10,6 +10,7 @@ import { ReviewCard } from '../features/home/ReviewCard';
 import { Shortcuts } from '../features/home/Shortcuts';
 import { selectCurrentLesson } from '../features/profiles/profilesSlice';
 import { ProfileSwitcher } from '../features/profiles/ProfileSwitcher';
+import { ResumeCard } from '../features/tests/ResumeCard';
 import { homeStrings } from '../locales/home';
 import { useStrings } from '../locales/stringTable';
 
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
       <ScrollColumn>
         <Greeting trailing={<ProfileSwitcher />} />
         <SearchButton label={strings.search} onPress={() => navigation.navigate('Search')} />
+        <ResumeCard />
         {lessonId ? <LessonCard lessonId={lessonId} /> : <LevelCard />}
         <ReviewCard />
         <Shortcuts />

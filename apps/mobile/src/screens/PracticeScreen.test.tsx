@@ -18,8 +18,10 @@ import {
   pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
+import { doubleTapControl } from '../../dev/testing/taps';
 import { loadAttempt } from '../features/history/historyQueries';
 import { updateSettings } from '../features/settings/settingsSlice';
+import { commonStrings } from '../locales/common';
 
 const STRAY_STROKE = [
   [900, 950],
@@ -183,6 +185,13 @@ describe('guides', () => {
     },
   );
 
+  it('identifies the character by a masked word and its meaning while the model is hidden', async () => {
+    await openPractice('她', { showModel: false });
+
+    expect(screen.getByLabelText('tā character to write, men 们')).toBeOnTheScreen();
+    expect(screen.getByText('she')).toBeOnTheScreen();
+  });
+
   it('keeps the hint while the model is hidden', async () => {
     const { medians } = await openPractice('火', { showModel: false });
 
@@ -287,6 +296,15 @@ describe('the attempt', () => {
     await pressControl('Retry');
 
     expect(screen.getByText('Stroke 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('keeps its grid on a double tap of Retry', async () => {
+    await openPractice('十', { grid: 'mi' });
+    await writeCharacter('十');
+
+    await doubleTapControl('Retry', commonStrings.en.grids.mi);
+
+    expect(screen.getByLabelText(commonStrings.en.grids.mi)).toBeOnTheScreen();
   });
 
   it('moves to the following character of the list on Next', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { answerQuestion, getPromptLabel, giveUpQuestion, saveList } from '../../dev/testing/dictation';
-import { drawStroke, loadMedians } from '../../dev/testing/drawing';
+import { drawStroke, loadMedians, writeCharacter } from '../../dev/testing/drawing';
 import { advanceTime, launchApp, pressControl, renderApp } from '../../dev/testing/renderApp';
 
 const CODES = { rén: '人', bā: '八', shí: '十', èr: '二', dà: '大' };
@@ -28,7 +28,7 @@ async function answerItems(count) {
 }
 
 describe('a test', () => {
-  it('resumes at its item after a kill', async () => {
+  it('resumes from Home at its item after a kill', async () => {
     const services = await startTestOfFive();
     await answerItems(1);
     await giveUpQuestion();
@@ -36,11 +36,29 @@ describe('a test', () => {
     await drawStroke((await loadMedians(interruptedCode))[0]);
 
     await launchApp(services);
-    await pressControl('Tests');
     await pressControl('Resume');
 
     expect(screen.getByText('3 / 5')).toBeOnTheScreen();
     expect(getAskedCode()).toBe(interruptedCode);
+  });
+
+  it('closes without asking while it is unfinished', async () => {
+    await startTestOfFive();
+    await answerItems(1);
+
+    await pressControl('Close');
+
+    expect(screen.getByLabelText('Resume')).toBeOnTheScreen();
+  });
+
+  it('shows its result when it is closed in the pause after the last stroke', async () => {
+    await startTestOfFive();
+    for (let index = 0; index < 4; index++) await giveUpQuestion();
+    await writeCharacter(getAskedCode());
+
+    await pressControl('Close');
+
+    expect(screen.getByText('1/5')).toBeOnTheScreen();
   });
 
   it('acceptance check 7: passing 3 of 5 shows 3/5 and lists the 2 failures', async () => {

@@ -2,12 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ResourceView } from '../components/Resource';
 import { Screen, ScrollColumn } from '../components/Screen';
-import { useAppSelector } from '../features/appState/hooks';
 import { QuestionCountField } from '../features/tests/QuestionCountField';
 import { ResumeCard } from '../features/tests/ResumeCard';
 import { SourceSelector } from '../features/tests/SourceSelector';
 import { StartButton } from '../features/tests/StartButton';
-import { selectRunningTest } from '../features/tests/testsSlice';
 import { useSourceSelection } from '../features/tests/useSourceSelection';
 import { useTestPool } from '../features/tests/useTestPool';
 import { WordListShortcuts } from '../features/wordLists/WordListShortcuts';
@@ -18,7 +16,6 @@ const DEFAULT_QUESTION_COUNT = 10;
 
 export function TestSetupScreen(): ReactNode {
   const strings = useStrings(testStrings);
-  const runningTest = useAppSelector(selectRunningTest);
   const [selection, changeSelection] = useSourceSelection();
   const [count, setCount] = useState(DEFAULT_QUESTION_COUNT);
   const resource = useTestPool(selection);
@@ -28,7 +25,7 @@ export function TestSetupScreen(): ReactNode {
       footer={<StartButton pool={resource.status === 'ready' ? resource.value : null} count={count} />}
     >
       <ScrollColumn>
-        {runningTest && <ResumeCard test={runningTest} />}
+        <ResumeCard />
         <SourceSelector selection={selection} onChange={changeSelection} />
         <View>
           <ResourceView resource={resource}>

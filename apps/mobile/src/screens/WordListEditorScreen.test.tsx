@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openWordList, saveList } from '../../dev/testing/dictation';
+import { writeCharacter } from '../../dev/testing/drawing';
+import { findRareCode } from '../../dev/testing/findCharacter';
 import { enterText, loadStoredStore, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { doubleTapControl } from '../../dev/testing/taps';
 import { selectWordLists } from '../features/wordLists/wordListsSlice';
+import { commonStrings } from '../locales/common';
+import { homeStrings } from '../locales/home';
 
 async function openEditor() {
   const services = await renderApp();
@@ -62,6 +67,38 @@ describe('a new list', () => {
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['a run that is too long for a word', '生字：两哪宽顶眼睛肚皮孩跳', '两哪宽顶眼睛肚皮孩跳'],
+    ['a long run that was taken as one word', '两哪宽顶孩', '两哪宽顶孩'],
+  ])('splits %s into characters', async (_, message, expectedCodes) => {
+    const services = await openEditor();
+    await pasteMessage(message);
+
+    await pressControl(/Split into \d+ characters/);
+    await pressControl('Save');
+
+    const [[, ...entries]] = await loadLists(services);
+    expect(entries.map((entry) => entry.split(' ')[0])).toEqual([...expectedCodes]);
+  });
+
+  it('names the characters without stroke data', async () => {
+    const code = await findRareCode(({ glyph }) => !glyph);
+    await openEditor();
+
+    await pasteMessage(`看见 ${code} \u{20000}`);
+
+    expect(screen.getByText(new RegExp(`^No stroke data.*: ${code} \u{20000}$`))).toBeOnTheScreen();
+  });
+
+  it('stays at the confirmation on a double tap of Find words', async () => {
+    const services = await openEditor();
+    await enterText('The teacher’s words', '看见');
+
+    await doubleTapControl('Find words', 'Save');
+
+    expect(await loadLists(services)).toEqual([]);
+  });
+
   it('cannot be saved without a name', async () => {
     await openEditor();
     await pasteMessage('看见');
@@ -95,6 +132,17 @@ describe('a saved list', () => {
       ['Monday', '长大 cháng dà', '看见 kàn jiàn', '头顶 tóu dǐng'],
     ]);
     expect(screen.getByText('3 words')).toBeOnTheScreen();
+  });
+
+  it('is finished without its characters that have no stroke data', async () => {
+    await renderApp({ prepare: (dispatch) => dispatch(saveList('Monday', ['\u{20000} hē', '十 shí'])) });
+    await openWordList('Monday');
+    await pressControl(homeStrings.en.startPractice);
+
+    await writeCharacter('十');
+    await pressControl('Done');
+
+    expect(screen.getByText(commonStrings.en.wellWrittenCount(1, 1))).toBeOnTheScreen();
   });
 
   it('is deleted after confirmation', async () => {

@@ -6,7 +6,13 @@ import { useAppDispatch, useAppSelector } from '../features/appState/hooks';
 import { useToday } from '../features/history/useToday';
 import { ConfirmationStep } from '../features/wordLists/ConfirmationStep';
 import { MessageStep } from '../features/wordLists/MessageStep';
-import { createDraft, type Draft, listDraftWords, toggleWord } from '../features/wordLists/wordListDraft';
+import {
+  createDraft,
+  type Draft,
+  listDraftWords,
+  splitLongPhrase,
+  toggleWord,
+} from '../features/wordLists/wordListDraft';
 import { saveWordList, selectWordList } from '../features/wordLists/wordListsSlice';
 import { useStrings } from '../locales/stringTable';
 import { wordListStrings } from '../locales/wordLists';
@@ -59,6 +65,7 @@ export function WordListEditorScreen({
           draft={draft}
           onChangeName={setName}
           onToggleWord={(word) => setDraft((previous) => toggleWord(previous, word))}
+          onSplitPhrase={(phrase) => setDraft((previous) => splitLongPhrase(previous, phrase))}
           onAddWords={() => setStep('message')}
           onSave={saveDraft}
         />

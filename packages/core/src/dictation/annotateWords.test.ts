@@ -24,6 +24,8 @@ describe('annotateWords', () => {
     ['长大(Zhang3da4)', 'zhǎng dà'],
     ['长大(zhangda)', 'zhǎng dà'],
     ['长(zhǎng)大', 'zhǎng dà'],
+    ['长zhǎng大', 'zhǎng dà'],
+    ['东西dōng xi', 'dōng xi'],
     ['长大(zhǎng)', 'zhǎng dà'],
     ['东西(dōngxi)', 'dōng xi'],
     ['哪儿(nǎr)', 'nǎ r'],

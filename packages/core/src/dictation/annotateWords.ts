@@ -8,7 +8,7 @@ import {
 } from '../pinyin';
 import type { Phrase, PinyinNote } from './messagePhrases';
 
-type ReadingSource = Pick<CharacterLibrary, 'annotateText' | 'loadCharacter'>;
+export type ReadingSource = Pick<CharacterLibrary, 'annotateText' | 'loadCharacter'>;
 
 /** Readings that teachers write and dictionaries do not list: tone sandhi, and erhua. */
 export const SPOKEN_READINGS: Record<string, readonly string[] | undefined> = {

@@ -2,7 +2,7 @@ import type { Character, CharacterLibrary, ListItem, Meaning, Word } from '../da
 import { NEUTRAL_TONE, parseReading } from '../pinyin';
 import type { SearchIndex } from '../search';
 import { createMeaningCue, namesStandardForm } from './meaningCue';
-import { ERHUA_SYLLABLE, type Question } from './questions';
+import type { Question } from './questions';
 import { createExampleSlots, createWordSlots, type Slot } from './slots';
 
 export interface Prompt {
@@ -11,8 +11,10 @@ export interface Prompt {
   /** Null when the code is outside the character set. */
   character: Character | null;
   slots: readonly Slot[];
-  /** Masked. Empty when the word identifies the character. */
+  /** The character's meaning, masked. */
   meaningCue: Meaning;
+  /** Whether the slots alone fit another character too. */
+  isAmbiguous: boolean;
   /** Null when a voice would misread the character, and no word can be said instead. */
   spokenText: string | null;
 }
@@ -65,14 +67,6 @@ function hasRivalWord(slots: readonly Slot[], searchIndex: SearchIndex): boolean
     );
 }
 
-/** An example word shows the character's full reading in its first slot: 脑袋 asks for `dài`. */
-function stressFirstTarget(slots: readonly Slot[], reading: string): Slot[] {
-  const targetIndex = slots.findIndex(({ state }) => state === 'target');
-  return slots.map((slot, index) =>
-    index === targetIndex && slot.syllable !== ERHUA_SYLLABLE ? { ...slot, syllable: reading } : slot,
-  );
-}
-
 /** A teacher says 袋，脑袋的袋. A voice gives a lone character its commonest reading, so another reading needs its word. */
 function createSpokenText({ code, word }: ListItem, canSayCharacter: boolean): string | null {
   if (!canSayCharacter) return word?.text ?? null;
@@ -100,15 +94,15 @@ export async function loadPrompt(
   const isWholeWord = characterIndex !== null;
   const slots = isWholeWord
     ? createWordSlots(shownWord, characterIndex)
-    : stressFirstTarget(createExampleSlots(shownWord, code, questions.slice(index + 1)), reading);
+    : createExampleSlots(shownWord, code, questions.slice(index + 1));
 
-  const needsCue = slots.length === 1 || namesStandardForm(meaning) || hasRivalWord(slots, searchIndex);
   const hiddenCodes = new Set(slots.filter(({ state }) => state !== 'given').map((slot) => slot.code));
   return {
     item,
     character,
     slots,
-    meaningCue: needsCue ? createMeaningCue(meaning, reading, hiddenCodes) : {},
+    meaningCue: createMeaningCue(meaning, reading, hiddenCodes),
+    isAmbiguous: slots.length === 1 || namesStandardForm(meaning) || hasRivalWord(slots, searchIndex),
     spokenText: createSpokenText(item, !isWholeWord && reading === pinyin[0]),
   };
 }

@@ -31,6 +31,19 @@ describe('parseWordList', () => {
     ],
     ['a class name and a signature', '二（3）班的家长们：\n看见 哪里 那边 头顶 眼睛\n预习第2课\n——王老师'],
     ['headings', '【语文作业】3月5日\n一、听写词语\n第一课 看见 哪里\n词语：那边 头顶 眼睛\n谢谢！'],
+    [
+      'other homework',
+      '【语文】作业：\n1、听写：看见、哪里、那边、头顶、眼睛\n2、背诵《咏柳》\n3、口算20题\n4、朗读课文，读准字音',
+    ],
+    [
+      'other homework on one line',
+      '1、阅读30分钟 2、听写：看见、哪里、那边、头顶、眼睛 3、抄写2遍 4、计算10道',
+    ],
+    ['another subject', '数学：竖式、应用题\n语文：看见 哪里 那边 头顶 眼睛\n【英语】单词、句型'],
+    ['a long lesson title', '第1课：小蝌蚪找妈妈 看见 哪里 那边 头顶 眼睛'],
+    ['a short lesson title on its own line', '第三课 秋天\n看见 哪里 那边 头顶 眼睛'],
+    ['lesson numbers', '听写第1课词语\n第1课：看见\n第2课：哪里、那边、头顶、眼睛'],
+    ['pinyin before each word', '今晚听写 kàn jiàn 看见 nǎ lǐ 哪里 那边 头顶 眼睛'],
   ])('finds the words among %s', (_, message) => {
     expect(findWords(message)).toBe('看见 哪里 那边 头顶 眼睛');
   });
@@ -41,8 +54,25 @@ describe('parseWordList', () => {
     '一、天、人',
     '老师、家长、作业、谢谢、听写、请问、同学们',
     '中华人民共和国、欲穷千里目',
+    '语文、数学、背诵、口算、题、练习',
   ])('keeps every word of %s', (message) => {
     expect(findWords(message)).toBe(message.replaceAll('、', ' '));
+  });
+
+  it('keeps numbered characters that are also units', () => {
+    expect(findWords('9上10下11个12题')).toBe('上 下 个 题');
+  });
+
+  it.each([
+    ['长zhǎng 行háng 大意dà yi', ['zhǎng', 'háng', 'dà yi']],
+    ['长 zhǎng，大意：dàyi', ['zhǎng', 'dàyi']],
+    ['1.长zhang3 2.行hang2 3.大意da4 yi', ['zhang3', 'hang2', 'da4 yi']],
+    ['长long 行 row', []],
+    ['cháng 长 zhǎng 长', []],
+  ])('takes the unbracketed pinyin of %s as the notes %j', (message, expectedNotes) => {
+    const notes = parseWordList(message).words.flatMap((word) => word.pinyinNotes);
+
+    expect(notes.map((note) => note.pinyin)).toEqual(expectedNotes);
   });
 
   it('keeps duplicates in their order', () => {

@@ -9,7 +9,7 @@ export interface Question {
   characterIndex: number | null;
 }
 
-export const ERHUA_SYLLABLE = 'r';
+const ERHUA_SYLLABLE = 'r';
 
 /** Each character of `word`, with its reading there. A word of one character is no example of itself. */
 export function listWordItems(word: Word): ListItem[] {

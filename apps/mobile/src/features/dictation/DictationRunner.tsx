@@ -8,8 +8,9 @@ import { characterStrings } from '../../locales/character';
 import { dictationStrings } from '../../locales/dictation';
 import { useStrings } from '../../locales/stringTable';
 import { useSettings } from '../settings/useSettings';
-import type { Answer } from './answer';
+import type { Answer, Outcomes } from './answer';
 import { countEntries, EntryProgress, type Scores } from './EntryProgress';
+import { FinishGuard } from './FinishGuard';
 import { QuestionPad } from './QuestionPad';
 import { type IndexedPrompt, usePrompt } from './usePrompt';
 import { usePromptSpeech } from './usePromptSpeech';
@@ -20,8 +21,8 @@ interface Props {
   questions: readonly Question[];
   /** Makes each attempt an item of this test. `scores` are those of the items that it resumes after. */
   test?: { id: string; scores: Scores };
-  /** Receives one answer for each question of this run; null for a character without stroke data. */
-  onFinish: (answers: readonly (Answer | null)[]) => void;
+  /** Receives the outcomes of this run. A dictation can finish before its last question. */
+  onFinish: (outcomes: Outcomes) => void;
 }
 
 /** The screen of a dictation or a test, from its next question to its last. */
@@ -29,20 +30,30 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
   const strings = useStrings(dictationStrings);
   const { strokeDataUnavailable } = useStrings(characterStrings);
   const { grid } = useSettings();
-  const [answers, setAnswers] = useState<readonly (Answer | null)[]>([]);
-  const scores = [...(test?.scores ?? []), ...answers.map((answer) => answer?.score ?? null)];
-  const resource = usePrompt(questions, scores.length);
+  const previousScores = test?.scores ?? [];
+  const [dueIndex, setDueIndex] = useState(previousScores.length);
+  const [outcomes, setOutcomes] = useState<Outcomes>([]);
+  const scores = [...previousScores, ...outcomes.map((answer) => answer?.score ?? null)];
+  const isComplete = scores.length === questions.length;
+  const resource = usePrompt(questions, dueIndex);
   const shown = resource.status === 'ready' ? resource.value : null;
-  const { entryIndex } = questions[shown?.questionIndex ?? scores.length];
+  const { entryIndex } = questions[shown?.questionIndex ?? dueIndex];
   const replay = usePromptSpeech(shown?.prompt.character?.glyph ? shown.prompt.spokenText : null, entryIndex);
   const entryCount = countEntries(questions);
 
   function renderQuestion({ prompt, questionIndex }: IndexedPrompt): ReactNode {
     const isLast = questionIndex === questions.length - 1;
-    function recordAnswer(answer: Answer | null): void {
-      // An answered question stays on screen while the next one loads.
-      if (questionIndex !== scores.length) return;
-      (isLast ? onFinish : setAnswers)([...answers, answer]);
+
+    function recordOutcome(outcome: Answer | null): Outcomes {
+      // A question stays on screen while the next one loads, so its index is written, not appended to.
+      const nextOutcomes = [...outcomes.slice(0, questionIndex - previousScores.length), outcome];
+      setOutcomes(nextOutcomes);
+      return nextOutcomes;
+    }
+
+    function advance(currentOutcomes: Outcomes): void {
+      if (isLast) onFinish(currentOutcomes);
+      else setDueIndex(questionIndex + 1);
     }
 
     const strokes = prompt.character?.glyph?.strokes;
@@ -52,7 +63,7 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
           icon={PencilOff}
           title={strokeDataUnavailable}
           message={strings.skippedMessage(prompt.item.code)}
-          action={{ label: strings.skip, onPress: () => recordAnswer(null) }}
+          action={{ label: strings.skip, onPress: () => advance(recordOutcome(null)) }}
         />
       );
     }
@@ -69,7 +80,8 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
         }
         nextLabel={isLast ? strings.seeResult : strings.next}
         onReplay={replay}
-        onAnswered={recordAnswer}
+        onAnswered={recordOutcome}
+        onNext={() => advance(outcomes)}
       />
     );
   }
@@ -81,6 +93,12 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
       trailing={entryCount > 1 ? `${entryIndex + 1} / ${entryCount}` : undefined}
     >
       <ResourceView resource={resource}>{renderQuestion}</ResourceView>
+      <FinishGuard
+        // An unfinished test loses nothing, since it resumes.
+        isActive={test ? isComplete : outcomes.some((outcome) => outcome !== null)}
+        isComplete={isComplete}
+        onFinish={() => onFinish(outcomes)}
+      />
     </Screen>
   );
 }

@@ -9,10 +9,10 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { dictationStrings } from '../../locales/dictation';
-import { useLanguage, useStrings } from '../../locales/stringTable';
+import { useStrings } from '../../locales/stringTable';
 import { sizes, spacing } from '../../theme/tokens';
-import { getMeaningText } from '../characters/getMeaningText';
 import { PANEL_WIDTH } from '../writing/WritingLayout';
+import { describeSlots } from './describeSlots';
 import { SlotCell } from './SlotCell';
 
 const MAX_SLOT_SIZES = { short: 50, phone: 68, tablet: 88 };
@@ -37,6 +37,8 @@ function revealAnswer({ slots, item }: Prompt): Slot[] {
 interface Props {
   prompt: Prompt;
   instruction: string;
+  /** Shown instead of `instruction`. */
+  meaning: string | undefined;
   isAnswered: boolean;
   /** Receives the cell into which the finished character shrinks. */
   targetRef: Ref<View>;
@@ -44,17 +46,21 @@ interface Props {
 }
 
 /** The masked word under its pinyin, with the replay button and the meaning cue. */
-export function PromptView({ prompt, instruction, isAnswered, targetRef, onReplay }: Props): ReactNode {
+export function PromptView({
+  prompt,
+  instruction,
+  meaning,
+  isAnswered,
+  targetRef,
+  onReplay,
+}: Props): ReactNode {
   const strings = useStrings(dictationStrings);
-  const meaning = getMeaningText(prompt.meaningCue, useLanguage());
   const mirrored = useIsMirrored();
   const { isShort } = useWindowLayout();
   const slotSize = useSlotSize(prompt.slots.length);
   const slots = isAnswered ? revealAnswer(prompt) : prompt.slots;
   const targetIndex = prompt.slots.findIndex(({ state }) => state === 'target');
-  const label = slots
-    .map(({ code, syllable, state }) => `${syllable} ${state === 'given' ? code : strings.slotLabels[state]}`)
-    .join(', ');
+  const label = describeSlots(slots, strings);
   useAnnouncement(isAnswered ? undefined : label);
 
   return (

@@ -5,7 +5,6 @@ import { Button, ButtonRow } from '../../components/Button';
 import type { Action } from '../../components/StateView';
 import { dictationStrings } from '../../locales/dictation';
 import { useStrings } from '../../locales/stringTable';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function GiveUpButton({
   isDisabled,
@@ -15,14 +14,13 @@ export function GiveUpButton({
   onPress: () => void;
 }): ReactNode {
   const strings = useStrings(dictationStrings);
-  const handlePress = useDoubleTapGuard(onPress);
   return (
     <Button
       variant="secondary"
       icon={CircleQuestionMark}
       label={strings.giveUp}
       isDisabled={isDisabled}
-      onPress={handlePress}
+      onPress={onPress}
     />
   );
 }
@@ -34,11 +32,10 @@ interface DemonstrationButtonsProps {
 
 export function DemonstrationButtons({ nextAction, onReplay }: DemonstrationButtonsProps): ReactNode {
   const strings = useStrings(dictationStrings);
-  const handleNext = useDoubleTapGuard(nextAction.onPress);
   return (
     <ButtonRow>
       <Button variant="secondary" icon={Play} label={strings.watchAgain} onPress={onReplay} />
-      <Button label={nextAction.label} onPress={handleNext} />
+      <Button {...nextAction} />
     </ButtonRow>
   );
 }

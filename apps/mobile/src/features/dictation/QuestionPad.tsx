@@ -21,6 +21,7 @@ import { AnswerNotice } from './AnswerNotice';
 import { PromptView } from './PromptView';
 import { DemonstrationButtons, GiveUpButton } from './QuestionControls';
 import { SHRINK_DURATION_MS, ShrinkingGlyph } from './ShrinkingGlyph';
+import { useMeaningCue } from './useMeaningCue';
 
 /** The filled slot stays on screen this long before the next question. */
 const ANSWER_PAUSE_MS = 450;
@@ -42,13 +43,16 @@ interface Props {
   instruction: string;
   nextLabel: string;
   onReplay: (() => void) | null;
-  /** Called when the question leaves the screen. Its attempt is already saved. */
+  /** Called once, as soon as the character is finished or given up. */
   onAnswered: (answer: Answer) => void;
+  /** Called when the answer has been shown. */
+  onNext: () => void;
 }
 
 /** One question, written from memory. Change its key to begin another. */
 export function QuestionPad({ prompt, strokes, record, progress, ...props }: Props): ReactNode {
-  const { instruction, nextLabel, onReplay, onAnswered } = props;
+  const { instruction, nextLabel, onReplay, onAnswered, onNext } = props;
+  const meaning = useMeaningCue(prompt);
   const [phase, setPhase] = useState<Phase>('writing');
   const targetRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
@@ -62,9 +66,13 @@ export function QuestionPad({ prompt, strokes, record, progress, ...props }: Pro
   const { session } = attempt;
   const isDemonstrating = phase === 'demonstrating';
   const isAnswered = session.isComplete || isDemonstrating;
-  const reportAnswer = (): void => onAnswered(createAnswer(prompt.item, session));
 
-  const handlePhaseEnd = useEffectEvent(() => (phase === 'shrinking' ? setPhase('placed') : reportAnswer()));
+  const reportAnswer = useEffectEvent(() => onAnswered(createAnswer(prompt.item, session)));
+  useEffect(() => {
+    if (isAnswered) reportAnswer();
+  }, [isAnswered]);
+
+  const handlePhaseEnd = useEffectEvent(() => (phase === 'shrinking' ? setPhase('placed') : onNext()));
   useEffect(() => {
     if (phase !== 'shrinking' && phase !== 'placed') return;
     const timer = setTimeout(
@@ -89,6 +97,7 @@ export function QuestionPad({ prompt, strokes, record, progress, ...props }: Pro
           <PromptView
             prompt={prompt}
             instruction={instruction}
+            meaning={meaning}
             isAnswered={phase === 'placed' || isDemonstrating}
             targetRef={targetRef}
             onReplay={onReplay}
@@ -117,13 +126,13 @@ export function QuestionPad({ prompt, strokes, record, progress, ...props }: Pro
         isAnswered ? (
           <AnswerNotice answer={createAnswer(prompt.item, session)} />
         ) : (
-          <StrokeFeedback session={session} />
+          <StrokeFeedback session={session} instruction={meaning ? instruction : undefined} />
         )
       }
       controls={
         isDemonstrating ? (
           <DemonstrationButtons
-            nextAction={{ label: nextLabel, onPress: reportAnswer }}
+            nextAction={{ label: nextLabel, onPress: onNext }}
             onReplay={() => {
               if (!demonstration.isPlaying) demonstration.play();
             }}

@@ -32,7 +32,6 @@ function ResultActions({ failedItems: items }: { failedItems: readonly ListItem[
     <ButtonRow>
       <Button
         variant="secondary"
-
         label={common.makeSheet}
         onPress={() => navigation.navigate('SheetBuilder', { prefill: { title: strings.sheetTitle, items } })}
       />
@@ -71,7 +70,7 @@ function PassedCharacters({ items }: { items: readonly ListItem[] }): ReactNode 
 interface Props {
   title: string;
   answers: readonly Answer[];
-  /** Names the source under the verdict. */
+  /** Shown under the verdict. */
   detail?: string;
   skippedCodes?: readonly string[];
 }

@@ -1,12 +1,9 @@
 import type { Slot } from '@inkgrid/core';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GlyphTile } from '../../components/glyph/GlyphTile';
-import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { colors, typography } from '../../theme/tokens';
-import { CharacterTile } from '../characters/CharacterTile';
+import { typography } from '../../theme/tokens';
+import { SlotTile } from './SlotTile';
 
 /** At this ratio the longest syllable, `chuáng`, is as wide as its cell. */
 const PINYIN_FONT_RATIO = 0.3;
@@ -18,47 +15,26 @@ interface Props {
   tileRef?: Ref<View>;
 }
 
-/** One syllable of a prompt over its cell. Only a given slot renders its character. */
-export function SlotCell({ slot: { code, syllable, state }, size, tileRef }: Props): ReactNode {
-  const isTarget = state === 'target';
+/** One syllable of a prompt over its cell. */
+export function SlotCell({ slot, size, tileRef }: Props): ReactNode {
   const fontSize = Math.min(typography.pinyin.fontSize, Math.round(size * PINYIN_FONT_RATIO));
   return (
     <View style={[styles.cell, { width: size }]}>
       <Text
         preset="pinyin"
-        color={isTarget ? 'primary' : 'secondaryText'}
+        color={slot.state === 'target' ? 'primary' : 'secondaryText'}
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
         style={{ width: 2 * size, fontSize, lineHeight: Math.ceil(fontSize * PINYIN_LINE_HEIGHT_RATIO) }}
       >
-        {syllable || '\u00a0'}
+        {slot.syllable || '\u00a0'}
       </Text>
-      <View ref={tileRef} collapsable={false} testID={`slot-${state}`}>
-        {state === 'given' ? (
-          <CharacterTile code={code} size={size} />
-        ) : (
-          <GlyphTile size={size} emphasis={isTarget ? 'accent' : undefined} />
-        )}
-        {isTarget && <View style={styles.tint} />}
-        {state === 'covered' && (
-          <View style={styles.cover}>
-            <Icon shape={Check} color="secondaryText" size={size / 2} />
-          </View>
-        )}
-      </View>
+      <SlotTile ref={tileRef} slot={slot} size={size} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center' },
-  tint: { position: 'absolute', inset: 2, opacity: 0.75, backgroundColor: colors.tint },
-  cover: {
-    position: 'absolute',
-    inset: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.track,
-  },
 });

@@ -9,6 +9,9 @@ export interface Answer {
   strokeResults: readonly StrokeResult[];
 }
 
+/** One for each question so far; null for a character without stroke data. */
+export type Outcomes = readonly (Answer | null)[];
+
 export function isPassingAnswer({ score }: Pick<Answer, 'score'>): boolean {
   return score >= PASSING_SCORE;
 }

@@ -58,7 +58,7 @@ export function PracticePad({ item, reading, strokes, options, ...handlers }: Pr
             onChange={(nextMode) => onChangeOptions({ grid, mode: nextMode })}
           />
           <PracticePrompt
-            code={item.code}
+            item={item}
             reading={reading}
             session={attempt.session}
             isModelVisible={showModel}

@@ -1,4 +1,4 @@
-import type { WritingSession } from '@inkgrid/core';
+import type { ListItem, WritingSession } from '@inkgrid/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinStyles } from '../../components/joinStyles';
@@ -8,9 +8,12 @@ import { Text } from '../../components/Text';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { characterStrings } from '../../locales/character';
 import { practiceStrings } from '../../locales/practice';
-import { useStrings } from '../../locales/stringTable';
+import { useLanguage, useStrings } from '../../locales/stringTable';
 import { type ColorName, spacing } from '../../theme/tokens';
 import { CharacterTile } from '../characters/CharacterTile';
+import { getMeaningText } from '../characters/getMeaningText';
+import { MaskedWord } from './MaskedWord';
+import { useMemoryPrompt } from './useMemoryPrompt';
 
 const TILE_SIZES = { short: 36, regular: 60 };
 
@@ -21,18 +24,21 @@ function getSegmentColor(session: WritingSession, index: number): ColorName {
 }
 
 interface Props {
-  code: string;
+  item: ListItem;
   reading: string;
   session: WritingSession;
   isModelVisible: boolean;
 }
 
-/** Which character to write, and which of its strokes is due. */
-export function PracticePrompt({ code, reading, session, isModelVisible }: Props): ReactNode {
+/** Which character to write, and which stroke is due. A masked word and a meaning replace a hidden model. */
+export function PracticePrompt({ item, reading, session, isModelVisible }: Props): ReactNode {
   const strings = useStrings(practiceStrings);
   const { strokeName } = useStrings(characterStrings);
   const { isShort } = useWindowLayout();
   const mirrored = useIsMirrored();
+  const language = useLanguage();
+  const prompt = useMemoryPrompt(item, isModelVisible);
+  const align = mirrored ? 'left' : 'right';
   const { strokes } = session;
   const strokeIndex = Math.min(session.strokeIndex, strokes.length - 1);
   const position = strings.strokePosition(strokeIndex + 1, strokes.length);
@@ -40,15 +46,16 @@ export function PracticePrompt({ code, reading, session, isModelVisible }: Props
   return (
     <View style={styles.prompt}>
       <View style={[joinStyles(styles, 'line', { mirrored }), { minHeight: tileSize }]}>
-        {isModelVisible && <CharacterTile code={code} size={tileSize} />}
-        <Text preset={isShort ? 'pinyin' : 'pinyinLarge'} maxFontSizeMultiplier={1.2}>
+        {isModelVisible && <CharacterTile code={item.code} size={tileSize} />}
+        {prompt && <MaskedWord slots={prompt.slots} maxTileSize={tileSize} />}
+        <Text preset={isShort || !isModelVisible ? 'pinyin' : 'pinyinLarge'} maxFontSizeMultiplier={1.2}>
           {reading}
         </Text>
         <View style={styles.position}>
           <Text
             preset={isShort ? 'small' : 'caption'}
             color="secondaryText"
-            align={mirrored ? 'left' : 'right'}
+            align={align}
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
           >
@@ -57,12 +64,17 @@ export function PracticePrompt({ code, reading, session, isModelVisible }: Props
           {isModelVisible && (
             <Text
               preset={isShort ? 'small' : 'bodyStrong'}
-              align={mirrored ? 'left' : 'right'}
+              align={align}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.1}
             >
               {strokeName(strokes[strokeIndex].kind)}
+            </Text>
+          )}
+          {prompt && (
+            <Text preset="small" align={align} numberOfLines={isShort ? 1 : 2} maxFontSizeMultiplier={1.1}>
+              {getMeaningText(prompt.meaningCue, language)}
             </Text>
           )}
         </View>

@@ -7,19 +7,21 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../locales/stringTable';
 import { testStrings } from '../../locales/tests';
-import { useAppDispatch } from '../appState/hooks';
+import { useAppDispatch, useAppSelector } from '../appState/hooks';
 import { DiscardTestDialog } from './DiscardTestDialog';
-import { findNextItemIndex, type Test } from './testsSlice';
+import { findNextItemIndex, selectRunningTest } from './testsSlice';
 import { discardRunningTest } from './testThunks';
 import { useTestSourceName } from './useTestSourceName';
 
-/** Offers to resume or discard an interrupted test. */
-export function ResumeCard({ test }: { test: Test }): ReactNode {
+/** Offers to resume or discard the interrupted test, if there is one. */
+export function ResumeCard(): ReactNode {
   const strings = useStrings(testStrings);
   const getSourceName = useTestSourceName();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const test = useAppSelector(selectRunningTest);
+  if (!test) return null;
   const answeredCount = findNextItemIndex(test);
   const progressLabel = strings.answeredCount(answeredCount, test.items.length);
   return (

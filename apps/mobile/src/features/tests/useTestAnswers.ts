@@ -23,12 +23,12 @@ function loadAnswer({ result, ...item }: TestItem): AppThunk<Promise<Answer | nu
   };
 }
 
-/** The answered items of `test`; none when it is undefined. */
-export function useTestAnswers(test: Test | undefined): Resource<Answer[]> {
+/** The answered items of `test`. */
+export function useTestAnswers(test: Test): Resource<Answer[]> {
   const dispatch = useAppDispatch();
   return useResource(
     useCallback(async () => {
-      const answers = await Promise.all(test?.items.map((item) => dispatch(loadAnswer(item))) ?? []);
+      const answers = await Promise.all(test.items.map((item) => dispatch(loadAnswer(item))));
       return answers.filter((answer) => answer !== null);
     }, [dispatch, test]),
   );

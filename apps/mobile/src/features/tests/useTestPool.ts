@@ -3,7 +3,6 @@ import {
   type LessonId,
   type LevelId,
   type ListItem,
-  listWordItems,
   removeRepeatedItems,
 } from '@inkgrid/core';
 import { useCallback } from 'react';
@@ -13,6 +12,7 @@ import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
 import { type Favorite, selectFavorites } from '../favorites/favoritesSlice';
 import { getMainItems } from '../textbook/lessons';
 import type { WordList } from '../wordLists/wordListsSlice';
+import { loadWritableItems } from '../wordLists/writableItems';
 import type { TestSource } from './testsSlice';
 
 /** The choice under each type of source is kept while another type is selected. */
@@ -38,16 +38,13 @@ async function loadLessonPool(library: CharacterLibrary, lessonId: LessonId): Pr
   };
 }
 
-/** Only pasted text can hold a character without stroke data. */
 async function loadWordListPool(
   library: CharacterLibrary,
   { id, title, words }: WordList,
 ): Promise<TestPool> {
-  const items = removeRepeatedItems(words.flatMap(listWordItems));
-  const characters = await Promise.all(items.map(({ code }) => library.loadCharacter(code)));
   return {
     source: { type: 'wordList', wordListId: id, title },
-    items: items.filter((_, index) => characters[index]?.glyph),
+    items: await loadWritableItems(library, words),
   };
 }
 

@@ -5,13 +5,15 @@ import { Button, ButtonRow } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollColumn } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { commonStrings } from '../../locales/common';
 import { useStrings } from '../../locales/stringTable';
 import { wordListStrings } from '../../locales/wordLists';
+import { MAX_NAME_CHARACTER_COUNT, validateListName } from './listName';
+import { LongPhrases } from './LongPhrases';
+import { UnwritableNotice } from './UnwritableNotice';
 import { WordChips } from './WordChips';
-import { type Draft, listDraftWords, MAX_NAME_CHARACTER_COUNT, validateListName } from './wordListDraft';
+import { type Draft, listDraftWords, type LongPhrase } from './wordListDraft';
 
 interface Props {
   title: string;
@@ -19,6 +21,7 @@ interface Props {
   draft: Draft;
   onChangeName: (name: string) => void;
   onToggleWord: (word: Word) => void;
+  onSplitPhrase: (phrase: LongPhrase) => void;
   onAddWords: () => void;
   onSave: () => void;
 }
@@ -57,6 +60,7 @@ export function ConfirmationStep({ title, name, draft, ...handlers }: Props): Re
           returnKeyType="done"
           onChangeText={handlers.onChangeName}
         />
+        <UnwritableNotice words={words} />
         {words.length > 0 ? (
           <Section title={strings.wordsTitle(words.length)}>
             <WordChips isIncluded words={words} onToggle={handlers.onToggleWord} />
@@ -64,15 +68,11 @@ export function ConfirmationStep({ title, name, draft, ...handlers }: Props): Re
         ) : (
           <Notice tone="info" message={strings.noWordsLeft} />
         )}
+        <LongPhrases phrases={draft.longPhrases} onSplit={handlers.onSplitPhrase} />
         {leftOutWords.length > 0 && (
           <Section title={strings.leftOutTitle}>
             <WordChips isIncluded={false} words={leftOutWords} onToggle={handlers.onToggleWord} />
           </Section>
-        )}
-        {draft.longPhrases.length > 0 && (
-          <Text preset="small" color="secondaryText" numberOfLines={4}>
-            {strings.longPhrases(draft.longPhrases.join(' / '))}
-          </Text>
         )}
       </ScrollColumn>
     </Screen>

@@ -7,7 +7,8 @@ import { commonStrings } from '../../locales/common';
 import { useStrings } from '../../locales/stringTable';
 import { wordListStrings } from '../../locales/wordLists';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
-import { addMessage, type Draft, type MessageRefusal } from './wordListDraft';
+import { addMessage, type MessageRefusal } from './addMessage';
+import type { Draft } from './wordListDraft';
 
 function describeRefusal(refusal: MessageRefusal, strings: typeof wordListStrings.zh): string {
   if (refusal.status === 'tooManyWords') return strings.tooManyWords(refusal.wordCount, MAX_WORD_COUNT);
