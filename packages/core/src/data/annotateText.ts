@@ -5,6 +5,7 @@ export type TextAnnotator = (text: string) => string[];
 
 /** Bounds the lookahead, which keeps the time linear in the length of the text. */
 const MAX_WORD_UNITS = 16;
+const ADVERBIAL_PARTICLE = { code: '地', reading: 'de' };
 
 interface WordEntry {
   codes: string[];
@@ -40,6 +41,16 @@ function splitRun(codes: readonly string[], listEntries: (code: string) => strin
   return words;
 }
 
+/** Whether `words[index]` is the 地 that joins a description to its verb: 慢慢地, 高兴地说. */
+function isAdverbialParticle(words: readonly WordEntry[], index: number): boolean {
+  if (index === 0 || words[index].codes[0] !== ADVERBIAL_PARTICLE.code) return false;
+  const previousCodes = words.slice(Math.max(0, index - 2), index).flatMap(({ codes }) => codes);
+  const followsReduplication = previousCodes.at(-1) === previousCodes.at(-2);
+  const isBetweenWords =
+    words[index].codes.length === 1 && words[index - 1].codes.length > 1 && index < words.length - 1;
+  return followsReduplication || isBetweenWords;
+}
+
 /**
  * The annotator gives one reading for each item of `extractHanCharacters(text)`, from the word that it is in.
  * Longer words win unless they are unlikely: 他的士兵 does not contain 的士.
@@ -51,8 +62,13 @@ export function createTextAnnotator(table: ReadingTable): TextAnnotator {
   const getCommonestReading = (code: string): string =>
     parseEntry(getRow(code).split('|', 1)[0]).syllables[0];
 
-  return (text) =>
-    extractHanRuns(text)
-      .flatMap((codes) => splitRun(codes, listEntries))
-      .flatMap(({ codes, syllables }) => (syllables.length > 0 ? syllables : codes.map(getCommonestReading)));
+  const annotateRun = (runCodes: readonly string[]): string[] =>
+    splitRun(runCodes, listEntries).flatMap(({ codes, syllables }, index, words) => {
+      const readings = syllables.length > 0 ? syllables : codes.map(getCommonestReading);
+      return isAdverbialParticle(words, index)
+        ? [ADVERBIAL_PARTICLE.reading, ...readings.slice(1)]
+        : readings;
+    });
+
+  return (text) => extractHanRuns(text).flatMap(annotateRun);
 }

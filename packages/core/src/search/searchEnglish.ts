@@ -25,17 +25,26 @@ export function extractEnglishKeys(text: string): string[] {
   return contentWords.length > 0 ? contentWords : words;
 }
 
+/** The words of which `word` may be an inflection, likeliest first. */
+export function listStems(word: string): string[] {
+  return INFLECTIONS.filter(([pattern]) => pattern.test(word)).map(([pattern, stem]) =>
+    word.replace(pattern, stem),
+  );
+}
+
+export function isCommonEntry(entryIndex: number): boolean {
+  return entryIndex < COMMON_ENTRY_COUNT;
+}
+
 /** `word` itself comes first if a common character has it (news), and otherwise its stem does (dogs). */
 function findWord(table: TermTable, word: string): Postings {
   const findPostings = (key: string): Postings => findTerms(table, key)[0] ?? [];
-  const stemPostings = INFLECTIONS.filter(([pattern]) => pattern.test(word))
-    .map(([pattern, stem]) => findPostings(word.replace(pattern, stem)))
+  const stemPostings = listStems(word)
+    .map(findPostings)
     .find((postings) => postings.length > 0);
   const ownPostings = findPostings(word);
   if (!stemPostings) return ownPostings;
-  return ownPostings[0] < COMMON_ENTRY_COUNT
-    ? ownPostings.concat(stemPostings)
-    : stemPostings.concat(ownPostings);
+  return isCommonEntry(ownPostings[0]) ? ownPostings.concat(stemPostings) : stemPostings.concat(ownPostings);
 }
 
 function moveRareEntriesLast(postings: Postings): Postings {

@@ -1,7 +1,7 @@
 import type { Character, SearchTables } from '@inkgrid/core';
 import type { AssetSources } from './assetSources';
 import { createEnglishTerms } from './englishTerms';
-import { groupValues } from './groupValues';
+import { groupValues } from '../collections';
 import { createPinyinTerms } from './pinyinTerms';
 import { listSearchEntries, listSearchWords, type SearchEntry } from './searchEntries';
 
@@ -34,7 +34,8 @@ function listCharacterEntries(entries: readonly SearchEntry[]): CharacterEntry[]
   return [...groups].map(([character, [entryIndex]]) => [character, entryIndex]);
 }
 
-export function createSearchTables({ characters, words, radicals }: AssetSources): SearchTables {
+export function createSearchTables(sources: AssetSources): SearchTables {
+  const { characters, words, radicals } = sources;
   const entries = listSearchEntries(characters, words);
   const searchWords = listSearchWords(entries, words);
   const characterEntries = listCharacterEntries(entries);
@@ -53,6 +54,6 @@ export function createSearchTables({ characters, words, radicals }: AssetSources
     radicals,
     byRadical: groupByRadical(characterEntries),
     pinyinWords: createPinyinTerms(entries, searchWords),
-    englishWords: createEnglishTerms(entries, searchWords),
+    englishWords: createEnglishTerms(entries, searchWords, sources),
   };
 }

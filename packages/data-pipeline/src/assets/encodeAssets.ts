@@ -9,7 +9,7 @@ import type { AssetSources } from './assetSources';
 import { createReadingTable } from './createReadingTable';
 import { createSearchTables } from './createSearchTables';
 import { encodeShard } from './encodeShard';
-import { groupValues } from './groupValues';
+import { groupValues } from '../collections';
 
 /** A smaller shard opens little faster, while the assets multiply and compress worse. */
 const CHARACTERS_PER_SHARD = 32;

@@ -1,13 +1,18 @@
 import type { Character } from '@inkgrid/core';
 import { loadCharacterAnalyses, loadRadicals } from '../analysis';
 import { loadLevelLists, loadVolumes } from '../curriculum';
-import { loadDictionary } from '../dictionary';
-import { getWordFrequency } from '../dictionary/frequencies';
+import {
+  getWordFrequency,
+  loadCountedWords,
+  loadDictionary,
+  loadEnglishAnswers,
+  loadEnglishSynonyms,
+  loadPhrases,
+} from '../dictionary';
 import { loadGlyphs } from '../glyphs/loadGlyphs';
 import type { AssetSources } from './assetSources';
-import { groupValues } from './groupValues';
+import { groupValues } from '../collections';
 import { loadLicenseTexts } from './licenses';
-import { loadCountedWords } from './loadCountedWords';
 
 function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
   const analyses = loadCharacterAnalyses();
@@ -38,7 +43,10 @@ export function loadAssetSources(): AssetSources {
   return {
     characters,
     words: loadCountedWords(characters),
-    getSingleFrequency: getWordFrequency,
+    phrases: loadPhrases(),
+    getWordFrequency,
+    englishAnswers: loadEnglishAnswers(),
+    englishSynonyms: loadEnglishSynonyms(),
     radicals: loadRadicals(),
     volumes: loadVolumes(),
     levelLists,

@@ -1,6 +1,6 @@
 import { parseReading, type Character } from '@inkgrid/core';
-import type { CountedWord } from './assetSources';
-import { groupValues } from './groupValues';
+import type { CountedWord } from '../dictionary';
+import { groupValues } from '../collections';
 
 /** One reading of one character. */
 export interface SearchEntry {

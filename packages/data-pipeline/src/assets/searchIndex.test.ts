@@ -122,6 +122,12 @@ describe('search by English', () => {
     ['red', '红'],
     ['hello', '你'],
     ['thank you', '谢'],
+    ['cats', '猫'],
+    ['trees', '树'],
+    ['colour', '色'],
+    ['grey', '灰'],
+    ['neighbour', '邻'],
+    ['mum', '妈'],
   ])('ranks first for "%s" the character %s', (query, expectedCode) => {
     expect(searchFirst(query, 1)).toBe(expectedCode);
   });
@@ -144,6 +150,44 @@ describe('search by English', () => {
 
   it('lists the pinyin and then the English matches of a query that is both', () => {
     expect(search('sun')).toMatch(/^孙.*日/u);
+  });
+
+  it.each([
+    ['you', '你'],
+    ['he', '他'],
+    ['she', '她'],
+    ['long', '长'],
+    ['sun', '日'],
+    ['man', '男'],
+  ])('lists for "%s" the character %s directly after the first pinyin matches', (query, expectedCode) => {
+    const results = index.searchText(query);
+    const leadingSpellings = results.slice(0, 3).map(({ reading }) => parseReading(reading).spelling);
+
+    expect(leadingSpellings).toEqual([query, query, query]);
+    expect(joinCodes(results.slice(3, 5))).toContain(expectedCode);
+  });
+
+  it.each(['chi', 'wan', 'tang'])('lists only pinyin matches for the syllable %s', (query) => {
+    const spellings = index.searchText(query).map(({ reading }) => parseReading(reading).spelling);
+
+    expect(spellings.filter((spelling) => !spelling.startsWith(query))).toEqual([]);
+  });
+
+  it('finds the name of a country', () => {
+    expect(searchFirst('China', 2)).toBe('中国');
+  });
+
+  it.each([
+    ['favourite', 'favorite'],
+    ['lorry', 'truck'],
+    ['metres', 'meters'],
+  ])('gives the British "%s" the results of "%s"', (britishWord, americanWord) => {
+    expect(search(britishWord)).not.toBe('');
+    expect(search(britishWord)).toBe(search(americanWord));
+  });
+
+  it.each(['word', 'woman', 'who'])('lists no character unfit for children under "%s"', (query) => {
+    expect(search(query)).not.toMatch(/[妓娼婊]/u);
   });
 
   it('does not read toned pinyin as English', () => {

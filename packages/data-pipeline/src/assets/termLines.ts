@@ -1,5 +1,5 @@
 import { getGroupKey, type SearchTables } from '@inkgrid/core';
-import { groupValues } from './groupValues';
+import { groupValues } from '../collections';
 
 export type Term = readonly [key: string, entryIndices: readonly number[]];
 export type TermLines = SearchTables['pinyinWords'];

@@ -1,8 +1,7 @@
 import { LEVEL_IDS } from '@inkgrid/core';
 import { describe, expect, it } from 'vitest';
 
-import { loadDictionary } from '../dictionary';
-import { getGb2312Characters } from '../dictionary/gb2312';
+import { getGb2312Characters, loadDictionary } from '../dictionary';
 import { loadGlyphs } from '../glyphs/loadGlyphs';
 import { readTableRows } from '../sourceGlyphs/tableFile';
 import { loadLevelLists, loadVolumes } from '.';
@@ -95,6 +94,25 @@ describe('loadVolumes', () => {
 
     expect(reading).toBe('jiāo');
     expect(word).toEqual({ text: '教书', pinyin: ['jiāo', 'shū'] });
+  });
+
+  it.each([
+    ['艾', '艾草'],
+    ['荡', '飘荡'],
+    ['抄', '抄写'],
+    ['淋', '淋雨'],
+  ])('dictates %s in grade 2 as %s, from the dictation table', (code, expectedText) => {
+    const gradeItems = [1, 2]
+      .flatMap((term) => findVolume('6-3', 2, term).lessons)
+      .flatMap((lesson) => lesson.recognition);
+
+    expect(gradeItems.find((item) => item.code === code).word.text).toBe(expectedText);
+  });
+
+  it("prefers a short word to an idiom, even one in the lesson's word list", () => {
+    const idioms = ['粉妆玉砌', '寸草不生', '坐井观天'];
+
+    expect(items.filter(({ word }) => idioms.includes(word?.text))).toEqual([]);
   });
 
   it("never gives an item a word with another of the character's readings", () => {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Lesson, LevelId, ListItem, VolumeId, Word } from '@inkgrid/core';
 
-import { getCharacterFrequency } from '../dictionary/frequencies';
+import { getCharacterFrequency } from '../dictionary';
 import { writeHskWords, writeLevelLists } from './levelTables';
 import { getVolumeKey, listVolumeIds, readVolumes, writeTextbookTable } from './textbookTables';
 

@@ -1,6 +1,6 @@
 import type { LevelId } from '@inkgrid/core';
 
-import { indexItems } from '../dictionary/collections';
+import { indexItems } from '../collections';
 import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
 import { splitCell } from './wordCells';
 

@@ -24,7 +24,11 @@ export function parseWord(entry: string): Word {
   return { text, pinyin };
 }
 
+export function parseWords(cell: string): Word[] {
+  return splitCell(cell).map(parseWord);
+}
+
 /** Reads a table whose rows are space-separated word entries. */
 export function readWordTable(fileName: string): Word[] {
-  return readTableRows(fileName).flatMap(([cell]) => splitCell(cell).map(parseWord));
+  return readTableRows(fileName).flatMap(([cell]) => parseWords(cell));
 }

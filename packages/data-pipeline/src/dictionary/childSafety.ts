@@ -1,13 +1,13 @@
 import { splitCell } from '../curriculum/wordCells';
 import { readTableRows } from '../sourceGlyphs/tableFile';
-import { computeOnce } from './collections';
+import { computeOnce } from '../collections';
 
-function matchTerms(terms: string): RegExp {
+function createTermPattern(terms: string): RegExp {
   return new RegExp(`\\b(?:${terms.trim().split(/\s+/).join('|').replaceAll('_', ' ')})\\b`, 'i');
 }
 
 /** Terms are regular expressions, separated by white space, with `_` for a space. */
-const OBSCENE_TERMS = matchTerms(String.raw`
+const OBSCENE_TERMS = createTermPattern(String.raw`
   vulgar(?=[),]) obscen\w+ taboo(?=\)) fuck\w* shit\w* bitch\w* bastard cunt dick ass(hole)? (god)?damn\w*
   sex(?!agenary|tant|tet)\w* (homo|hetero|bi|trans)sexual\w* porn\w* erotic\w* lewd\w* lust(ful|s)? lascivious\w*
   licentious\w* lecher\w* salacious debauch\w* wanton_woman promiscu\w+ aphrodisiac orgasm\w* masturbat\w+
@@ -19,7 +19,7 @@ const OBSCENE_TERMS = matchTerms(String.raw`
   nude striptease seduc\w+ flirt\w* pervert cunnilingus fellatio amorous gay(?!;_bright) lesbian
 `);
 
-const HARMFUL_TERMS = matchTerms(String.raw`
+const HARMFUL_TERMS = createTermPattern(String.raw`
   slang derog\w* pejorative offensive(?=[),]) slur curse_word euphemistic_(variant|equivalent) swear_?word insult(?=\)) neologism
   opium heroin cocaine marijuana cannabis morphine (meth)?amphetamine ketamine narcotics? illegal_drugs?
   drug_(addict|deal|traffic|abuse|lord|user)\w* (take|taking|use|using|on)_drugs
@@ -30,7 +30,7 @@ const HARMFUL_TERMS = matchTerms(String.raw`
 `);
 
 /** A character may be glossed "to kill", but no example word is about killing, crime or drunkenness. */
-const UNSUITABLE_WORD_TERMS = matchTerms(String.raw`
+const UNSUITABLE_WORD_TERMS = createTermPattern(String.raw`
   kill(s|ed|er|ing)?(?!_time) slaughter\w* slay exterminat\w+ annihilat\w+ bloody bloodshed gunshot gun_down
   crimes?_of hooligan\w* gangster\w* kidnap\w* lynch\w* mistress naked drunkard addict\w*
 `);
@@ -47,7 +47,7 @@ export function isSafeSense(sense: string): boolean {
 }
 
 /** The first of `senses` is the main sense, which is held to a stricter test. */
-export function hasOnlySafeSenses(senses: readonly string[]): boolean {
+function hasOnlySafeSenses(senses: readonly string[]): boolean {
   return senses.every(isSafeSense) && !UNSUITABLE_WORD_TERMS.test(senses[0] ?? '');
 }
 

@@ -1,7 +1,7 @@
 import { dict } from '@node-rs/jieba/dict.js';
 
 import { getWordEntries } from './cedict';
-import { computeOnce } from './collections';
+import { computeOnce } from '../collections';
 import { getGb2312Characters } from './gb2312';
 
 const getWordCounts = computeOnce(() => {

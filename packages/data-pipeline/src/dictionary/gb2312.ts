@@ -1,4 +1,4 @@
-import { computeOnce } from './collections';
+import { computeOnce } from '../collections';
 
 const FIRST_ROW = 0xb0;
 const LAST_ROW = 0xf7;

@@ -5,7 +5,7 @@ import { pinyin as spellText } from 'pinyin-pro';
 import { readWordTable } from '../curriculum/wordCells';
 import { getWordEntries, type CedictEntry } from './cedict';
 import { isSafeWord } from './childSafety';
-import { computeOnce, indexItems } from './collections';
+import { computeOnce, indexItems } from '../collections';
 import { getWordFrequency } from './frequencies';
 import { isDatedSense } from './senses';
 import { getTaughtWords } from './taughtWords';
@@ -24,7 +24,7 @@ export interface LexiconWord extends Word {
 }
 
 const MAX_BASIC_LEVEL = 4;
-const UNTAUGHT_LEVEL = 10;
+const UNTAUGHT_LEVEL = 9;
 const MAX_WORD_LENGTH = 4;
 /** pinyin-pro's list of modern words omits transparent compounds such as 猪肉; their frequency admits them. */
 const MIN_COMPOUND_FREQUENCY = 100;
@@ -120,6 +120,10 @@ export function findTraditionalWords(code: string): LexiconWord[] {
 /** The words that contain `code`, best first. A traditional character gets words in traditional spelling. */
 export function findWordsWithCharacter(code: string): LexiconWord[] {
   return getSimplifiedIndex().get(code) ?? findTraditionalWords(code);
+}
+
+export function convertToWord({ text, pinyin }: Word): Word {
+  return { text, pinyin };
 }
 
 export function isModernWord(word: LexiconWord): boolean {

@@ -5,7 +5,7 @@ import { getCharacterFrequency } from './frequencies';
 import { buildMeaning } from './meanings';
 import { getReadings } from './readings';
 
-export interface DictionaryEntry {
+interface DictionaryEntry {
   /** Toned readings, commonest first. */
   pinyin: string[];
   meaning: Meaning;

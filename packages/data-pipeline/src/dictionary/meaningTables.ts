@@ -1,14 +1,16 @@
 import { readdirSync } from 'node:fs';
+import path from 'node:path';
 
+import { PIPELINE_DIRECTORY } from '../paths';
 import { readTableRows } from '../sourceGlyphs/tableFile';
-import { computeOnce, indexItems } from './collections';
+import { computeOnce, indexItems } from '../collections';
 
 /** Meanings by reading. A meaning that is not split by reading has the key `ANY_READING`. */
 type MeaningsByReading = Map<string, string>;
 
 const ANY_READING = '';
 
-const CHINESE_DIRECTORY = new URL('../../tables/meanings/', import.meta.url);
+const CHINESE_DIRECTORY = path.join(PIPELINE_DIRECTORY, 'tables/meanings');
 
 function readMeaningTables(fileNames: readonly string[]): Map<string, MeaningsByReading> {
   const rowsByCode = indexItems(fileNames.flatMap(readTableRows), ([code]) => [code]);

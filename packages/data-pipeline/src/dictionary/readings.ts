@@ -5,7 +5,7 @@ import { readVolumes } from '../curriculum/textbookTables';
 import { splitCell } from '../curriculum/wordCells';
 import { readTableRows } from '../sourceGlyphs/tableFile';
 import { findCharacterEntries } from './cedict';
-import { computeOnce, indexItems } from './collections';
+import { computeOnce, indexItems } from '../collections';
 import { getWordFrequency } from './frequencies';
 import { findWordsWithCharacter, isModernWord } from './lexicon';
 import { listExplainedReadings } from './meaningTables';

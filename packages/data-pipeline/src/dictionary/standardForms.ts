@@ -4,7 +4,7 @@ import { findCharacterEntries, type CedictEntry } from './cedict';
 import { hasChineseMeaning } from './meaningTables';
 import { findVariantTarget } from './senses';
 
-export interface StandardForm {
+interface StandardForm {
   code: string;
   relation: 'traditional' | 'variant';
 }

@@ -1,10 +1,10 @@
 import { readHskWords } from '../curriculum/levelTables';
 import { readVolumes } from '../curriculum/textbookTables';
 import { readWordTable } from '../curriculum/wordCells';
-import { computeOnce } from './collections';
+import { computeOnce } from '../collections';
 
 /** A word of a textbook, of an HSK syllabus or of the table of everyday words. */
-export interface TaughtWord {
+interface TaughtWord {
   /** The lower of its HSK level and its grade. */
   level: number;
   /** The first grade whose textbook has the word. */

@@ -1,7 +1,7 @@
 import { checkStroke, getCentroid, STROKE_KINDS } from '@inkgrid/core';
 import { describe, expect, it } from 'vitest';
 
-import { getGb2312Characters } from '../dictionary/gb2312';
+import { getGb2312Characters } from '../dictionary';
 import { isInsideBox, isMedianAlongClass, isMedianInsideOutline } from '../verification/strokeRules';
 import { getClassSequence } from '../verification/testing/strokeFixtures';
 import { loadSourceGlyphs } from './loadSourceGlyphs';

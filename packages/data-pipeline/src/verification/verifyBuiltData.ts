@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { CharacterLibrary, Glyph } from '@inkgrid/core';
 
 import { Decomposer, readIdsTable } from '../decomposition';
-import { getGb2312Characters } from '../dictionary/gb2312';
+import { getGb2312Characters } from '../dictionary';
 import { readStrokeOrder } from '../reference/strokeOrder';
 import { verifyGlyphs } from './verifyGlyphs';
 

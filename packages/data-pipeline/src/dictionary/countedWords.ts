@@ -1,16 +1,24 @@
 import type { Character, Word } from '@inkgrid/core';
-import { loadWordList } from '../dictionary';
-import { getWordEntries } from '../dictionary/cedict';
-import { isSafeSense, isSafeWord } from '../dictionary/childSafety';
-import { getWordFrequency } from '../dictionary/frequencies';
-import { getLexicon } from '../dictionary/lexicon';
-import type { CountedWord } from './assetSources';
 
+import { readWordTable } from '../curriculum/wordCells';
+import { getWordEntries } from './cedict';
+import { isSafeSense, isSafeWord } from './childSafety';
+import { getWordFrequency } from './frequencies';
+import { getLexicon, TIERS } from './lexicon';
+
+export interface CountedWord extends Word {
+  /** Occurrences in the corpus. */
+  frequency: number;
+  /** The main English senses of a word that a syllabus teaches; otherwise empty. */
+  senses: readonly string[];
+}
+
+type CharacterReadings = Pick<Character, 'code' | 'pinyin'>;
+
+const COMMON_WORD_COUNT = 30_000;
 const MIN_NAME_FREQUENCY = 100;
 const MAX_NAME_LENGTH = 4;
 const MAIN_SENSE_COUNT = 3;
-/** The lexicon starts with the textbook and HSK words, of which there are about this many. */
-const TRANSLATED_WORD_COUNT = 12_000;
 
 /** Names are no example words, but people search for 西安 and paste 重庆. */
 function listCommonNames(): Word[] {
@@ -24,7 +32,7 @@ function listCommonNames(): Word[] {
 }
 
 /** The rarer words matter only where they change a character's reading. */
-function listIrregularWords(characters: readonly Character[]): Word[] {
+function listIrregularWords(characters: readonly CharacterReadings[]): Word[] {
   const furtherReadings = new Map(characters.map(({ code, pinyin }) => [code, pinyin.slice(1)]));
   return getLexicon().filter(({ text, pinyin }) =>
     Array.from(text).some((code, index) => furtherReadings.get(code)?.includes(pinyin[index])),
@@ -39,12 +47,16 @@ function listMainSenses(text: string): string[] {
 }
 
 /** The words for pinyin search and for reading text, commonest first. */
-export function loadCountedWords(characters: readonly Character[]): CountedWord[] {
-  const words = [...listCommonNames(), ...listIrregularWords(characters), ...loadWordList()];
+export function loadCountedWords(characters: readonly CharacterReadings[]): CountedWord[] {
+  const words = [
+    ...listCommonNames(),
+    ...listIrregularWords(characters),
+    ...getLexicon().slice(0, COMMON_WORD_COUNT),
+  ];
   const pinyinByText = new Map(words.map(({ text, pinyin }) => [text, pinyin]));
   const translatedTexts = new Set(
     getLexicon()
-      .slice(0, TRANSLATED_WORD_COUNT)
+      .filter(({ tier }) => tier <= TIERS.advanced)
       .map(({ text }) => text),
   );
   return [...pinyinByText]
@@ -55,4 +67,9 @@ export function loadCountedWords(characters: readonly Character[]): CountedWord[
       senses: translatedTexts.has(text) ? listMainSenses(text) : [],
     }))
     .sort((first, second) => second.frequency - first.frequency);
+}
+
+/** Phrases and lines of verse whose polyphones no dictionary word decides. */
+export function loadPhrases(): Word[] {
+  return readWordTable('dictionary/phraseReadings.tsv');
 }
