@@ -2,7 +2,6 @@ import { BOX_SIZE, getDistance, getDistanceToPolyline, type Point } from '../geo
 import type { StrokeKind } from '../strokeKinds';
 import type { CheckInput } from './checkInput';
 import { DOWN, getAngle, getChordHeading, LEFT } from './headings';
-import { MAX_ENDPOINT_DISTANCE } from './positionRules';
 import { analyzeStroke, type Segment, type StrokeShape } from './strokeShape';
 
 /** The brush entry (顿笔) and the bevel of a corner are shorter than this. */
@@ -18,8 +17,6 @@ const MAX_RISE_ANGLE = 60;
 /** A leftward hook that includes its bevelled corner dips by up to this angle. */
 const MAX_BACK_TILT = 35;
 const MAX_HOOK_FRACTION = 0.45;
-/** A first leg under this fraction of its stroke does not define the stroke's shape. */
-const MAX_LEAD_IN_FRACTION = 0.2;
 /** The strokes of a box such as 口 meet within this distance. */
 const MAX_BOX_GAP = 0.07 * BOX_SIZE;
 
@@ -57,14 +54,9 @@ function isHook(previousLeg: Segment, { heading, length }: Segment, strokeLength
   return (heading < -MAX_HORIZONTAL_TILT || runsBack) && length <= MAX_HOOK_FRACTION * strokeLength;
 }
 
-/** A minor first leg that the limit on the start's distance lets the writer skip. */
-function isLeadIn({ length }: Segment, index: number, strokeLength: number): boolean {
-  return index === 0 && length < Math.min(MAX_ENDPOINT_DISTANCE, MAX_LEAD_IN_FRACTION * strokeLength);
-}
-
 /** The hook of 横钩 descends like the second leg of 横折, so only `kind` tells them apart. */
 function findCorners(shape: StrokeShape, kind: StrokeKind | undefined): Corner[] {
-  const legs = findLegs(shape).filter((leg, index) => !isLeadIn(leg, index, shape.length));
+  const legs = findLegs(shape);
   return legs
     .slice(1)
     .map((leg, index) => ({
