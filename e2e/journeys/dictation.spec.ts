@@ -2,9 +2,11 @@ import { openBuiltLibrary } from '@inkgrid/data-pipeline';
 import { commonStrings } from '../../apps/mobile/src/locales/common';
 import { dictationStrings } from '../../apps/mobile/src/locales/dictation';
 import { homeStrings } from '../../apps/mobile/src/locales/home';
+import { practiceStrings } from '../../apps/mobile/src/locales/practice';
 import { profileStrings } from '../../apps/mobile/src/locales/profiles';
 import { textbookStrings } from '../../apps/mobile/src/locales/textbook';
 import { skipCharacter, waitForQuestion } from '../support/dictation';
+import { openCharacter } from '../support/navigation';
 import { expect, test } from '../support/test';
 
 const FORGOTTEN_CODE = '宽';
@@ -38,4 +40,30 @@ test("a lesson's dictation runs from Home to its result, and its failures are du
   await expect(app.page.getByText(strings.inFavorites)).toHaveCount(2);
   await app.press(common.close);
   await expect(app.getText(app.getStrings(homeStrings).dueCount(2))).toBeVisible();
+});
+
+test('a double tap on See result does not reach Done', async ({ app }) => {
+  const common = app.getStrings(commonStrings);
+  const strings = app.getStrings(dictationStrings);
+  await app.open('sample');
+  await openCharacter(app, '人');
+  await app.press(common.dictation);
+  await app.press(strings.giveUp);
+
+  await app.doubleTap(strings.seeResult);
+
+  await expect(app.getControl(app.getStrings(practiceStrings).retry)).toBeVisible();
+});
+
+test('hiding the model in Practice does not move the grid', async ({ app }) => {
+  await app.open('sample');
+  await openCharacter(app, '孩');
+  await app.press(app.getStrings(commonStrings).practise);
+  const grid = app.page.getByTestId('ink-surface');
+  const expectedBox = await grid.boundingBox();
+
+  await app.press(app.getStrings(practiceStrings).model);
+  await waitForQuestion(app, 'hái');
+
+  expect(await grid.boundingBox()).toEqual(expectedBox);
 });

@@ -45,6 +45,28 @@ export class AppDriver {
     this.lastPressTime = Date.now();
   }
 
+  /** Taps twice at the control's centre. The events carry their own times, so a slow render cannot part them. */
+  async doubleTap(label) {
+    const { x, y, width, height } = await this.getControl(label).boundingBox();
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    const startTime = Date.now();
+    for (const offsetMs of [0, DOUBLE_TAP_INTERVAL_MS / 2]) {
+      const timestamp = (startTime + offsetMs) / 1000;
+      await this.touchSession.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints,
+        timestamp,
+      });
+      await this.touchSession.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+      await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS / 2);
+    }
+  }
+
   async enterText(label, text) {
     await this.getControl(label).fill(text);
   }

@@ -71,12 +71,19 @@ describe('one character', () => {
     expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
   });
 
-  it('saves "I don’t know" as a failure with score 0, and demonstrates the character', async () => {
-    const services = await openCharacterDictation('火');
+  it('demonstrates the character on "I don’t know"', async () => {
+    await openCharacterDictation('火');
 
     await pressControl('I don’t know');
 
     expect(screen.getByTestId('demonstrated-stroke-1')).toBeOnTheScreen();
+  });
+
+  it('saves "I don’t know" as a failure with score 0', async () => {
+    const services = await openCharacterDictation('火');
+
+    await pressControl('I don’t know');
+
     expect(await loadOutcome(services)).toMatchObject({
       attempt: { state: 'completed', score: 0 },
       favorites: [{ code: '火', errorCount: 1 }],

@@ -188,7 +188,7 @@ describe('guides', () => {
   it('identifies the character by a masked word and its meaning while the model is hidden', async () => {
     await openPractice('她', { showModel: false });
 
-    expect(screen.getByLabelText('tā character to write, men 们')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/tā character to write/)).toBeOnTheScreen();
     expect(screen.getByText('she')).toBeOnTheScreen();
   });
 

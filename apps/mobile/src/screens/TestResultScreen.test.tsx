@@ -39,10 +39,15 @@ async function loadErrorCounts(services) {
 }
 
 describe("a test's result", () => {
-  it('shows each failure as added to Favourites, counted once', async () => {
-    const services = await openPastTest([30, 90, 90, 90, 59]);
+  it('shows each failure as added to Favourites', async () => {
+    await openPastTest([30, 90, 90, 90, 59]);
 
     expect(screen.getAllByText('Added to favourites')).toHaveLength(2);
+  });
+
+  it('counts each failure once in Favourites', async () => {
+    const services = await openPastTest([30, 90, 90, 90, 59]);
+
     expect(await loadErrorCounts(services)).toEqual({ 人: 1, 大: 1 });
   });
 
@@ -70,10 +75,15 @@ describe("a test's result", () => {
     expect(screen.getByDisplayValue(/^人\s*大$/)).toBeOnTheScreen();
   });
 
-  it('names its date and source, and offers no practice when all are correct', async () => {
+  it('names its date and source', async () => {
     await openPastTest([60, 90, 90, 90, 100]);
 
     expect(screen.getByText('Today · Preschool')).toBeOnTheScreen();
+  });
+
+  it('offers no practice when all are correct', async () => {
+    await openPastTest([60, 90, 90, 90, 100]);
+
     expect(screen.queryByLabelText('Practise these')).toBeNull();
   });
 });

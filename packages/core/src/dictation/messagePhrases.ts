@@ -27,7 +27,7 @@ export const COUNT_MARK = '#';
 const LESSON_NUMBERS = /第 *[\d一二三四五六七八九十\-~]+ *(?:课|单元)/g;
 /** Their digits would otherwise cut them into false words. */
 const COUNTS =
-  /第 *[\d\-~]+ *[页周]|\d+月\d+[日号]|\d+ *(?:遍|页|个字|个词语?)|[一二三四五六](?:年级)?\(?\d+\)?班/g;
+  /第 *[\d\-~]+ *[页周]|\d{1,2}月\d+[日号]|\d{1,3} *(?:遍|页|个字|个词语?)|[一二三四五六](?:年级)?\(?\d+\)?班/g;
 const HAN_RUN_WITH_NOTE =
   /([\p{Unified_Ideograph}〇]+)(?:( *)[([【{] *([a-z\u00C0-\u036F][a-z\u00C0-\u036F\d :'’,-]*)[)\]】}])?/giu;
 

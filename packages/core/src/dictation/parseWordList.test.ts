@@ -37,7 +37,7 @@ describe('parseWordList', () => {
     ],
     [
       'other homework on one line',
-      '1、阅读30分钟 2、听写：看见、哪里、那边、头顶、眼睛 3、抄写2遍 4、计算10道',
+      '1、阅读30分钟 2、听写：看见、哪里、那边、头顶、眼睛 3、抄写2遍 4、计算10道 5、练习册P12',
     ],
     ['another subject', '数学：竖式、应用题\n语文：看见 哪里 那边 头顶 眼睛\n【英语】单词、句型'],
     ['a long lesson title', '第1课：小蝌蚪找妈妈 看见 哪里 那边 头顶 眼睛'],
@@ -57,6 +57,10 @@ describe('parseWordList', () => {
     '语文、数学、背诵、口算、题、练习',
   ])('keeps every word of %s', (message) => {
     expect(findWords(message)).toBe(message.replaceAll('、', ' '));
+  });
+
+  it('keeps the words after one that starts like a task', () => {
+    expect(findWords('练习本，铅笔，橡皮')).toBe('练习本 铅笔 橡皮');
   });
 
   it('keeps numbered characters that are also units', () => {

@@ -19,6 +19,10 @@ const SECTION_NAMES = /^(语文|数学|英语|科学|通知|作业|听写|默写
 const OTHER_SUBJECTS = /^(数学|英语|科学|体育)(作业)?$/;
 const TASK_VERBS = /^(背诵|朗读|熟读|阅读|听读|抄写|预习|复习|口算|完成|订正|练习|跳绳)/;
 const TASK_UNITS = /^(道?题|道|分钟|小时|篇|首|[个次下])$/;
+const AFTER_LESSON_NUMBER = new RegExp(`${LESSON_MARK}[ :]*$`);
+const PAGES_OR_COUNT = new RegExp(`^ *(${COUNT_MARK}|p\\.? ?\\d)`, 'i');
+/** A verb with its object, as in 朗读课文. */
+const MIN_CLAUSE_LENGTH = 4;
 
 /** A phrase with its neighbours in the message. */
 interface PhraseContext {
@@ -47,18 +51,18 @@ function isInstruction(phrase: LocatedPhrase): boolean {
   return (isLong(phrase) || precedingText.endsWith(LESSON_MARK)) && CLASSROOM_VOCABULARY.test(text);
 }
 
-/** Homework with an object or an amount: 背诵《咏柳》, 朗读课文, 口算20题. A bare 背诵 is a word. */
+/** Homework with an object or an amount: 背诵《咏柳》, 朗读课文, 口算20题. 背诵 and 练习本 alone are words. */
 function isTask({ phrase: { text, followingText }, next }: PhraseContext): boolean {
   const verb = TASK_VERBS.exec(text)?.[0];
-  if (followingText.startsWith('《') || (verb && verb !== text)) return true;
-  if (verb && followingText.trimStart().startsWith(COUNT_MARK)) return true;
+  if (followingText.startsWith('《') || (verb && text.length >= MIN_CLAUSE_LENGTH)) return true;
+  if (verb && PAGES_OR_COUNT.test(followingText)) return true;
   // In 1上2下3个 a single digit is numbering.
   const amountPattern = verb ? /^ ?\d+ ?$/ : /^\d{2,}$/;
   return amountPattern.test(followingText) && TASK_UNITS.test(next?.text ?? '') && text.length > 1;
 }
 
 function followsLessonNumber({ precedingText }: LocatedPhrase): boolean {
-  return precedingText.replace(/[ :]+$/, '').endsWith(LESSON_MARK);
+  return AFTER_LESSON_NUMBER.test(precedingText);
 }
 
 /** What follows 第1课 is its title when it is long, or stands alone above the lesson's words. */
@@ -80,10 +84,22 @@ function isSentence(phrase: LocatedPhrase): boolean {
   return [...phrase.text].length > MAX_WORD_CHARACTER_COUNT || isInstruction(phrase);
 }
 
-/** The separators across which prose continues: a task's commas and amounts, and another subject's whole line. */
-function getContinuationPattern(context: PhraseContext): RegExp | null {
-  if (OTHER_SUBJECTS.test(context.phrase.text) && isHeading(context.phrase)) return /^[^\n【]*$/;
-  return isTask(context) ? /^ ?\d+ ?$|^[^\n]*, *$/ : null;
+type ContinuationRule = (phrase: LocatedPhrase) => boolean;
+
+function continuesLine({ precedingText }: LocatedPhrase): boolean {
+  return !/[\n【]/.test(precedingText);
+}
+
+/** The unit of a task's amount, or a clause after a comma. */
+function continuesTask({ text, precedingText }: LocatedPhrase): boolean {
+  if (TASK_UNITS.test(text)) return /^ ?\d+ ?$/.test(precedingText);
+  return text.length >= MIN_CLAUSE_LENGTH && /, *$/.test(precedingText);
+}
+
+/** Which phrases after this one are prose because of it. Another subject's heading covers its whole line. */
+function getContinuationRule(context: PhraseContext): ContinuationRule | null {
+  if (OTHER_SUBJECTS.test(context.phrase.text) && isHeading(context.phrase)) return continuesLine;
+  return isTask(context) ? continuesTask : null;
 }
 
 function isProse(context: PhraseContext): boolean {
@@ -97,11 +113,11 @@ function isProse(context: PhraseContext): boolean {
 
 /** For each of `phrases`, whether it is a greeting, a heading, a title or other homework, and so no word to learn. */
 export function detectProse(phrases: readonly LocatedPhrase[]): boolean[] {
-  let continuationPattern: RegExp | null = null;
+  let continuationRule: ContinuationRule | null = null;
   return phrases.map((phrase, index) => {
     const context = { phrase, previous: phrases[index - 1], next: phrases[index + 1] };
-    const isContinuation = continuationPattern?.test(phrase.precedingText) ?? false;
-    if (isHeading(phrase) || !isContinuation) continuationPattern = getContinuationPattern(context);
+    const isContinuation = continuationRule?.(phrase) ?? false;
+    if (isHeading(phrase) || !isContinuation) continuationRule = getContinuationRule(context);
     return isContinuation || isProse(context);
   });
 }

@@ -1,11 +1,9 @@
 import type { StrokeResult, TimedPoint } from '@inkgrid/core';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { GlyphTile } from '../../components/glyph/GlyphTile';
 import { Ink } from '../../components/glyph/Ink';
-import { Icon } from '../../components/Icon';
 import { Chevron, Separator } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -13,44 +11,17 @@ import { useWindowLayout } from '../../components/useWindowLayout';
 import { dictationStrings } from '../../locales/dictation';
 import { resultStrings } from '../../locales/result';
 import { useStrings } from '../../locales/stringTable';
-import { colors, inkColors, sizes, spacing } from '../../theme/tokens';
-import { useAppDispatch, useAppSelector } from '../appState/hooks';
+import { colors, inkColors, spacing } from '../../theme/tokens';
 import { CharacterTile } from '../characters/CharacterTile';
-import { selectIsFavorite } from '../favorites/favoritesSlice';
-import { addFavorite } from '../favorites/favoriteThunks';
 import { useSettings } from '../settings/useSettings';
 import type { Answer } from './answer';
+import { FavoriteStatus } from './FavoriteStatus';
 
 const MAX_TILE_SIZE = 104;
 const TILE_WIDTH_RATIO = 0.22;
 
 function listInkStrokes(results: readonly StrokeResult[]): (readonly TimedPoint[])[] {
   return results.map(({ points }) => points).filter((points) => points.length > 0);
-}
-
-function FavoriteStatus({ item }: Pick<Answer, 'item'>): ReactNode {
-  const strings = useStrings(dictationStrings);
-  const dispatch = useAppDispatch();
-  const isFavorite = useAppSelector((state) => selectIsFavorite(state, item.code));
-  const label = isFavorite ? strings.inFavorites : strings.addToFavorites;
-  const content = (
-    <>
-      <Icon shape={Star} color="accent" size={18} isFilled={isFavorite} />
-      <Text preset="caption" color={isFavorite ? 'secondaryText' : 'primary'}>
-        {label}
-      </Text>
-    </>
-  );
-  if (isFavorite) return <View style={styles.favorite}>{content}</View>;
-  return (
-    <Touchable
-      label={`${label}, ${item.code}`}
-      onPress={() => dispatch(addFavorite(item))}
-      style={styles.favorite}
-    >
-      {content}
-    </Touchable>
-  );
 }
 
 function CaptionedTile({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
@@ -127,11 +98,4 @@ const styles = StyleSheet.create({
   },
   tile: { alignItems: 'center', gap: spacing.tight },
   texts: { flex: 1, alignSelf: 'flex-start', paddingLeft: spacing.tight },
-  favorite: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
-    paddingHorizontal: spacing.inset,
-  },
 });

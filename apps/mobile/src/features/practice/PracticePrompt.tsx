@@ -48,7 +48,11 @@ export function PracticePrompt({ item, reading, session, isModelVisible }: Props
       <View style={[joinStyles(styles, 'line', { mirrored }), { minHeight: tileSize }]}>
         {isModelVisible && <CharacterTile code={item.code} size={tileSize} />}
         {prompt && <MaskedWord slots={prompt.slots} maxTileSize={tileSize} />}
-        <Text preset={isShort || !isModelVisible ? 'pinyin' : 'pinyinLarge'} maxFontSizeMultiplier={1.2}>
+        <Text
+          preset={isShort || !isModelVisible ? 'pinyin' : 'pinyinLarge'}
+          color={isModelVisible ? 'text' : 'primary'}
+          maxFontSizeMultiplier={1.2}
+        >
           {reading}
         </Text>
         <View style={styles.position}>
