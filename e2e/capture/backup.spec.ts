@@ -78,6 +78,9 @@ test('storage problems', async ({ app, page }) => {
   await app.press(common.retry);
   await app.getControl(app.getStrings(settingsStrings).about).scrollIntoViewIfNeeded();
   await app.capture('storage-settings');
+  await app.press(strings.quarantine);
+  await app.capture('storage-quarantine');
+  await app.press(common.cancel);
   await app.press(common.back);
 
   await openCharacter(app, '十');

@@ -72,6 +72,10 @@ test('sheet builder and preview', async ({ app }) => {
   await app.press(app.getStrings(discardStrings).keepEditing);
 
   await app.press(strings.saveSheet);
+  await app.enterText(strings.textLabels.words, '春天 花朵');
+  await app.press(strings.saveSheet);
+  await app.capture('sheet-builder-replace');
+  await app.press(strings.saveAsNew);
   await app.press(strings.savedSheets);
   await app.capture('saved-sheets');
   await app.press(new RegExp(`^${strings.rename}: `));

@@ -17,7 +17,7 @@ export interface MemoryStorage extends KeyValueStorage {
 
 const encoder = new TextEncoder();
 
-export function countUtf8Bytes(text: string): number {
+function countUtf8Bytes(text: string): number {
   return encoder.encode(text).length;
 }
 

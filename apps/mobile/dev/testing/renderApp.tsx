@@ -5,7 +5,7 @@ import { createProfile } from '../../src/features/profiles/profileThunks';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { createTestServices } from './createTestServices';
 
-export const DEFAULT_PROFILE = { name: 'Lin', system: '6-3', grade: 2 };
+const DEFAULT_PROFILE = { name: 'Lin', system: '6-3', grade: 2 };
 
 /** Advances the fake timers, and lets the loads and writes that are due finish. */
 export async function advanceTime(durationMs = 50) {

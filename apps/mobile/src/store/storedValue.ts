@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Throws when the text is not a valid stored value. */
 export type ValueParser<Data> = (text: string) => Data;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { dictationStrings } from '../../locales/dictation';
 import { useStrings } from '../../locales/stringTable';
-import { spacing, typography } from '../../theme/tokens';
+import { typography } from '../../theme/tokens';
+import { ResultHeadline } from '../results/ResultHeadline';
 
 interface Props {
   correctCount: number;
@@ -18,7 +19,10 @@ export function ResultSummary({ correctCount, totalCount, detail }: Props): Reac
   const label = strings.correctCount(correctCount, totalCount);
   useAnnouncement(label);
   return (
-    <View style={styles.summary}>
+    <ResultHeadline
+      title={failureCount === 0 ? strings.allCorrect : strings.failureCount(failureCount)}
+      detail={detail}
+    >
       <Text
         preset="display"
         color={correctCount > 0 ? 'success' : 'error'}
@@ -30,23 +34,11 @@ export function ResultSummary({ correctCount, totalCount, detail }: Props): Reac
           {`/${totalCount}`}
         </Text>
       </Text>
-      <View style={styles.texts}>
-        <Text preset="title" role="heading" align="right">
-          {failureCount === 0 ? strings.allCorrect : strings.failureCount(failureCount)}
-        </Text>
-        {detail !== undefined && (
-          <Text preset="caption" color="secondaryText" align="right" numberOfLines={2}>
-            {detail}
-          </Text>
-        )}
-      </View>
-    </View>
+    </ResultHeadline>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   // On Android a nested text's smaller line height would apply to the whole line, and clip the large digits.
   total: { lineHeight: typography.display.lineHeight },
-  texts: { flex: 1 },
 });

@@ -45,7 +45,6 @@ function ResultActions({ failedItems: items }: { failedItems: readonly ListItem[
 
 function PassedCharacters({ items }: { items: readonly ListItem[] }): ReactNode {
   const strings = useStrings(dictationStrings);
-  const navigation = useNavigation();
   if (items.length === 0) return null;
   return (
     <Section title={strings.passesTitle}>
@@ -53,12 +52,7 @@ function PassedCharacters({ items }: { items: readonly ListItem[] }): ReactNode 
         <TileGrid minTileSize={MIN_TILE_SIZE}>
           {(tileSize) =>
             items.map((item, index) => (
-              <CharacterCell
-                key={item.code}
-                item={item}
-                size={tileSize}
-                onPress={() => navigation.navigate('Character', { items, index })}
-              />
+              <CharacterCell key={item.code} items={items} index={index} size={tileSize} />
             ))
           }
         </TileGrid>

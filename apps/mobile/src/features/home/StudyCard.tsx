@@ -12,7 +12,7 @@ import { useWindowLayout } from '../../components/useWindowLayout';
 import { homeStrings } from '../../locales/home';
 import { useStrings } from '../../locales/stringTable';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { ListCell } from '../lists/ListCell';
+import { CharacterCell } from '../lists/CharacterCell';
 import { useListProgress } from '../lists/useListProgress';
 
 const ROW_COUNT = 2;
@@ -43,7 +43,7 @@ function ListPreview({ items, onShowAll }: PreviewProps): ReactNode {
   return (
     <View style={styles.tiles}>
       {items.slice(firstIndex, firstIndex + visibleCount).map((_, offset) => (
-        <ListCell key={firstIndex + offset} items={items} index={firstIndex + offset} size={tileSize} />
+        <CharacterCell key={firstIndex + offset} items={items} index={firstIndex + offset} size={tileSize} />
       ))}
       {isCut && (
         <Touchable

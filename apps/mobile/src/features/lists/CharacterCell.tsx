@@ -1,6 +1,6 @@
-import type { ListItem } from '@inkgrid/core';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -10,24 +10,27 @@ import { useStrings } from '../../locales/stringTable';
 import { colors, radii } from '../../theme/tokens';
 import { useAppSelector } from '../appState/hooks';
 import { CharacterTile } from '../characters/CharacterTile';
+import type { ListPosition } from '../characters/listPosition';
 import { useCharacter } from '../characters/useCharacter';
 import { selectWellWrittenCodes } from '../history/historySelectors';
 
-interface Props {
-  item: ListItem;
-  size: number;
-  onPress: () => void;
-}
+type Props = ListPosition & { size: number };
 
-/** A list's character under its pinyin, ticked once it has been written well. */
-export function CharacterCell({ item, size, onPress }: Props): ReactNode {
+/** `items[index]` under its pinyin, ticked once it has been written well. It opens within its list. */
+export const CharacterCell = memo(function CharacterCell({ items, index, size }: Props): ReactNode {
+  const item = items[index];
+  const navigation = useNavigation();
   const strings = useStrings(commonStrings);
   const resource = useCharacter(item.code);
   const isWellWritten = useAppSelector((state) => selectWellWrittenCodes(state).has(item.code));
   const reading = item.reading ?? (resource.status === 'ready' ? resource.value?.pinyin[0] : undefined);
   const label = [item.code, reading, isWellWritten && strings.wellWritten].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={onPress} style={{ width: size }}>
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('Character', { items, index })}
+      style={{ width: size }}
+    >
       <Text preset="pinyinSmall" color="secondaryText" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {reading ?? '\u00a0'}
       </Text>
@@ -39,7 +42,7 @@ export function CharacterCell({ item, size, onPress }: Props): ReactNode {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -5,7 +5,7 @@ import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { fitTiles, TILE_GAP } from '../../components/TileGrid';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { spacing } from '../../theme/tokens';
-import { ListCell } from './ListCell';
+import { CharacterCell } from './CharacterCell';
 
 const MIN_TILE_SIZE = 60;
 
@@ -23,7 +23,7 @@ export function CharacterGrid({ items, header }: Props): ReactNode {
       data={items}
       numColumns={columnCount}
       keyExtractor={(item, index) => `${index}${item.code}`}
-      renderItem={({ index }) => <ListCell items={items} index={index} size={tileSize} />}
+      renderItem={({ index }) => <CharacterCell items={items} index={index} size={tileSize} />}
       ListHeaderComponent={header}
       initialNumToRender={7}
       windowSize={5}

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { resultStrings } from '../../locales/result';
 import { useStrings } from '../../locales/stringTable';
 import { spacing } from '../../theme/tokens';
+import { ResultHeadline } from './ResultHeadline';
 
 const EXCELLENT_SCORE = 95;
 const GOOD_SCORE = 80;
@@ -21,7 +22,7 @@ export function ScoreSummary({ score, detail }: { score: number; detail: string 
   const grade = strings.grades[getGrade(score)];
   useAnnouncement(`${grade}, ${score} ${strings.scoreUnit}`);
   return (
-    <View style={styles.summary}>
+    <ResultHeadline title={grade} detail={detail}>
       <View accessible style={styles.score}>
         <Text
           preset="display"
@@ -35,20 +36,10 @@ export function ScoreSummary({ score, detail }: { score: number; detail: string 
           {strings.scoreUnit}
         </Text>
       </View>
-      <View style={styles.texts}>
-        <Text preset="title" role="heading" align="right">
-          {grade}
-        </Text>
-        <Text preset="caption" color="secondaryText" align="right">
-          {detail}
-        </Text>
-      </View>
-    </View>
+    </ResultHeadline>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   score: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.tight },
-  texts: { flex: 1 },
 });

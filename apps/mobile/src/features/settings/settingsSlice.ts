@@ -9,7 +9,7 @@ import { requireActiveProfile, selectActiveProfileId } from '../profiles/profile
 
 const ROW_ID = 'settings';
 
-export const INK_COLOR_IDS = ['black', 'blue', 'green', 'purple', 'brown'] as const;
+const INK_COLOR_IDS = ['black', 'blue', 'green', 'purple', 'brown'] as const;
 
 const settingsSchema = z.object({
   grid: gridSchema,

@@ -7,7 +7,7 @@ import { useStrings } from '../../locales/stringTable';
 import { colors, spacing } from '../../theme/tokens';
 import { SheetPages } from './SheetPages';
 import type { SheetFields } from './sheetsSlice';
-import { useLatestValue } from './useLatestValue';
+import { useLatestValue } from '../../components/useLatestValue';
 import { useSheetLayout } from './useSheetLayout';
 
 const PAGE_PREVIEW_WIDTH = 420;

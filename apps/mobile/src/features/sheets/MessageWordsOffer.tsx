@@ -8,7 +8,7 @@ import { sheetStrings } from '../../locales/sheets';
 import { useStrings } from '../../locales/stringTable';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
 import { appendSource, replaceText, type SheetDraft } from './sheetDraft';
-import { useLatestValue } from './useLatestValue';
+import { useLatestValue } from '../../components/useLatestValue';
 
 interface Props {
   draft: SheetDraft;

@@ -14,7 +14,7 @@ import { colors, radii, spacing } from '../../theme/tokens';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
 import { replaceReading, type SheetDraft } from './sheetDraft';
 import { summarizeParts } from './summarizeParts';
-import { useLatestValue } from './useLatestValue';
+import { useLatestValue } from '../../components/useLatestValue';
 
 const MIN_TILE_WIDTH = 50;
 

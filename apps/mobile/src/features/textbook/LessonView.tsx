@@ -19,7 +19,7 @@ import { useStrings } from '../../locales/stringTable';
 import { textbookStrings } from '../../locales/textbook';
 import { spacing } from '../../theme/tokens';
 import { useAppDispatch, useAppSelector } from '../appState/hooks';
-import { ListCell } from '../lists/ListCell';
+import { CharacterCell } from '../lists/CharacterCell';
 import { ListActions } from '../lists/ListActions';
 import { ListProgressBar } from '../lists/ListProgressBar';
 import { selectCurrentLesson } from '../profiles/profilesSlice';
@@ -93,7 +93,9 @@ export function LessonView({ lessonId, lesson }: { lessonId: LessonId; lesson: L
     <WordCells words={words} />
   ) : (
     <TileGrid minTileSize={MIN_TILE_SIZE * tileScale}>
-      {(size) => items.map((_, index) => <ListCell key={index} items={items} index={index} size={size} />)}
+      {(size) =>
+        items.map((_, index) => <CharacterCell key={index} items={items} index={index} size={size} />)
+      }
     </TileGrid>
   );
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { spacing } from '../../theme/tokens';
-import { ListCell } from '../lists/ListCell';
+import { CharacterCell } from '../lists/CharacterCell';
 
 const TILE_SIZE = 52;
 
@@ -17,7 +17,7 @@ export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
       {wordItems.map((word, wordIndex) => (
         <View key={wordIndex} style={styles.word}>
           {word.map((item, index) => (
-            <ListCell
+            <CharacterCell
               key={index}
               items={items}
               index={items.indexOf(item)}

@@ -5,7 +5,7 @@ import { useResource } from '../../components/Resource';
 import { useStrings } from '../../locales/stringTable';
 import { wordListStrings } from '../../locales/wordLists';
 import { useCharacterLibrary } from '../characters/CharacterLibraryContext';
-import { useLatestValue } from '../sheets/useLatestValue';
+import { useLatestValue } from '../../components/useLatestValue';
 import { findUnwritableCodes, joinWords } from './writableItems';
 
 /** Names the characters of `words` that have no stroke data, if there are any. */

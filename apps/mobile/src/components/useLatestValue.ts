@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Resource } from '../../components/Resource';
+import type { Resource } from './Resource';
 
 /** Keeps the previous value while the next one loads, so that the screen does not flash on each keystroke. */
 export function useLatestValue<Value>(resource: Resource<Value>): Value | undefined {
