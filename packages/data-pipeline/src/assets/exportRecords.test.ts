@@ -2,8 +2,11 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { openBuiltLibrary } from './builtAssets';
 import { generateExportLines } from './exportRecords';
 
-async function exportCharacter(character) {
-  const library = { loadCharacterCodes: async () => [character.code], loadCharacter: async () => character };
+async function exportCharacter(character, recordCount = 1) {
+  const library = {
+    loadCharacterCodes: async () => Array(recordCount).fill(character.code),
+    loadCharacter: async () => character,
+  };
   const lines = [];
   for await (const line of generateExportLines(library)) lines.push(line);
   return lines;
@@ -21,6 +24,7 @@ describe('generateExportLines', () => {
 
     expect(lines).toEqual([expect.stringMatching(/^[^\n]+\n$/)]);
     expect(JSON.parse(lines[0])).toEqual({
+      notice: expect.any(String),
       code: '火',
       pinyin: ['huǒ'],
       radical: '火',
@@ -37,6 +41,13 @@ describe('generateExportLines', () => {
         outlinePath: expect.any(String),
       })),
     });
+  });
+
+  it('states the changes to the glyphs in the first record only', async () => {
+    const [firstRecord, secondRecord] = (await exportCharacter(character, 2)).map((line) => JSON.parse(line));
+
+    expect(firstRecord.notice).toMatch(/Arphic Public License.*composed.*2027/);
+    expect(secondRecord).not.toHaveProperty('notice');
   });
 
   it('writes absolute outlines, with y down', async () => {

@@ -1,4 +1,5 @@
 import { parseOutlinePath, type Character, type CharacterLibrary } from '@inkgrid/core';
+import { EXPORT_FILE_NOTICE } from './notices';
 
 function convertToAbsolutePath(outlinePath: string): string {
   return parseOutlinePath(outlinePath)
@@ -6,10 +7,10 @@ function convertToAbsolutePath(outlinePath: string): string {
     .join(' ');
 }
 
-function formatRecord(character: Character): string {
+function createRecord(character: Character): object {
   const { code, pinyin, radical, radicalStrokes, totalStrokes, structure, meaning, levels, glyph } =
     character;
-  return JSON.stringify({
+  return {
     code,
     pinyin,
     radical,
@@ -25,12 +26,16 @@ function formatRecord(character: Character): string {
       outlinePath: convertToAbsolutePath(outlinePath),
       median,
     })),
-  });
+  };
 }
 
-/** Yields one JSON line for each character of `library`, commonest first. */
+/**
+ * Yields one JSON line for each character of `library`, commonest first. JSON Lines has no comments, so the first
+ * record carries the notice of changes.
+ */
 export async function* generateExportLines(library: CharacterLibrary): AsyncGenerator<string> {
-  for (const code of await library.loadCharacterCodes()) {
-    yield `${formatRecord((await library.loadCharacter(code))!)}\n`;
+  for (const [index, code] of (await library.loadCharacterCodes()).entries()) {
+    const record = createRecord((await library.loadCharacter(code))!);
+    yield `${JSON.stringify(index === 0 ? { notice: EXPORT_FILE_NOTICE, ...record } : record)}\n`;
   }
 }

@@ -1,7 +1,14 @@
 /** Section 2a of the Arphic Public License requires a notice of how and when each modified file was changed. */
-export const SHARD_NOTICE =
-  'Glyphs: Copyright (C) 1999 Arphic Technology Co., Ltd., under the Arphic Public License, which is in ' +
-  'licenses.inkdata. Inkgrid flipped, reordered, repaired, composed and re-encoded them in January 2027.';
+function formatFileNotice(licenseLocation: string): string {
+  return (
+    'Glyphs: Copyright (C) 1999 Arphic Technology Co., Ltd., under the Arphic Public License, which is in ' +
+    `${licenseLocation}. Inkgrid flipped, reordered, repaired, composed and re-encoded them in January 2027.`
+  );
+}
+
+export const SHARD_NOTICE = formatFileNotice('licenses.inkdata');
+
+export const EXPORT_FILE_NOTICE = formatFileNotice('the accompanying .licenses.txt file');
 
 export const ARPHIC_NOTICE = `NOTICE OF CHANGES
 
