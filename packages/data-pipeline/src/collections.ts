@@ -32,3 +32,8 @@ export function sortByScore<Item>(items: readonly Item[], getScore: (item: Item)
     .sort((a, b) => a.score - b.score)
     .map(({ item }) => item);
 }
+
+/** Unlike the default sort, which compares UTF-16 units, this orders characters by code point. */
+export function compareCodePoints(first: string, second: string): number {
+  return first.codePointAt(0)! - second.codePointAt(0)!;
+}

@@ -8,7 +8,7 @@ const VERTICAL = '500,150 500,850';
 const VERTICAL_HOOK = '500,150 500,850 400,800';
 const SMALL_TURN = '400,400 600,400 600,520';
 
-function check(medians: string | string[], ink: string, fields: Partial<CheckInput> = {}) {
+function checkInk(medians: string | string[], ink: string, fields: Partial<CheckInput> = {}) {
   return checkStroke(
     createCheckInput({ medians: [medians].flat().map(parsePoints), points: parsePoints(ink), ...fields }),
   );
@@ -27,7 +27,7 @@ describe('distance limits', () => {
     ['tian', 122, 'accepted'],
     ['tian', 123, 'rejected'],
   ] as const)('on %s, a start %i units off is %s', (grid, offset, status) => {
-    expect(check(HORIZONTAL, `200,${500 + offset} 800,500`, { grid }).status).toBe(status);
+    expect(checkInk(HORIZONTAL, `200,${500 + offset} 800,500`, { grid }).status).toBe(status);
   });
 
   it.each([
@@ -35,35 +35,35 @@ describe('distance limits', () => {
     ['200,670 800,500', 'start', 'startOffset', 'down'],
     ['200,500 800,330', 'end', 'endOffset', 'up'],
   ])('says which end of %s is off, and in which direction', (ink, reason, type, direction) => {
-    expect(check(HORIZONTAL, ink)).toEqual(createExpectedRejection(reason, { type, direction }));
+    expect(checkInk(HORIZONTAL, ink)).toEqual(createExpectedRejection(reason, { type, direction }));
   });
 
   it('says that a vertical starts too far left', () => {
-    expect(check(VERTICAL, '330,150 500,850')).toEqual(
+    expect(checkInk(VERTICAL, '330,150 500,850')).toEqual(
       createExpectedRejection('start', { type: 'startOffset', direction: 'left' }),
     );
   });
 
   it('rejects ink that bulges past the mean distance with reason path', () => {
-    const verdict = check('100,500 900,500', '100,500 350,700 650,700 900,500');
+    const verdict = checkInk('100,500 900,500', '100,500 350,700 650,700 900,500');
 
     expect(verdict).toEqual(createExpectedRejection('path', { type: 'offPath' }));
   });
 
   it('reports the start before the end when both are off', () => {
-    expect(check(HORIZONTAL, '200,800 800,800')).toMatchObject({ reason: 'start' });
+    expect(checkInk(HORIZONTAL, '200,800 800,800')).toMatchObject({ reason: 'start' });
   });
 });
 
 describe('direction', () => {
   it('gives the expected direction for a stroke written backwards', () => {
-    expect(check(VERTICAL, '500,850 500,150')).toEqual(
+    expect(checkInk(VERTICAL, '500,850 500,150')).toEqual(
       createExpectedRejection('start', { type: 'wrongDirection', expectedDirection: 'down' }),
     );
   });
 
   it('gives the direction of the first leg for a turning stroke', () => {
-    expect(check(SMALL_TURN, '600,520 600,400 400,400')).toMatchObject({
+    expect(checkInk(SMALL_TURN, '600,520 600,400 400,400')).toMatchObject({
       detail: { expectedDirection: 'right' },
     });
   });
@@ -72,13 +72,13 @@ describe('direction', () => {
     ['mi', 'accepted'],
     ['tian', 'rejected'],
   ] as const)('on %s, a dot turned by 43 degrees is %s', (grid, status) => {
-    expect(check('500,500 600,500', '500,500 573,568', { grid }).status).toBe(status);
+    expect(checkInk('500,500 600,500', '500,500 573,568', { grid }).status).toBe(status);
   });
 
   it('disregards the wander of a finger that rests before a dot', () => {
     const rest = Array.from({ length: 40 }, (_, index) => (index % 2 ? '497,503' : '502,498')).join(' ');
 
-    expect(check('500,500 550,550', `${rest} 550,550`)).toEqual(ACCEPTED);
+    expect(checkInk('500,500 550,550', `${rest} 550,550`)).toEqual(ACCEPTED);
   });
 });
 
@@ -103,7 +103,7 @@ describe('shape', () => {
     ['a stroke that runs on', '200,500 600,500', HORIZONTAL, 'end', 'tooLong'],
     ['a zigzag', HORIZONTAL, '200,500 320,450 440,550 560,450 680,550 800,500', 'path', 'scribble'],
   ])('rejects %s', (_, median, ink, reason, type) => {
-    expect(check(median, ink)).toEqual(createExpectedRejection(reason, { type }));
+    expect(checkInk(median, ink)).toEqual(createExpectedRejection(reason, { type }));
   });
 
   it.each([
@@ -117,27 +117,27 @@ describe('shape', () => {
     ['with a rounded corner', SMALL_TURN, '400,400 520,400 570,420 595,465 600,520'],
     ['with a slight tremor', HORIZONTAL, '200,500 300,488 400,512 500,488 600,512 700,488 800,500'],
   ])('accepts a stroke written %s', (_, median, ink) => {
-    expect(check(median, ink)).toEqual(ACCEPTED);
+    expect(checkInk(median, ink)).toEqual(ACCEPTED);
   });
 
   it('accepts the hook that a stroke name teaches and its median omits', () => {
-    expect(check(VERTICAL, VERTICAL_HOOK, { strokeKinds: ['竖钩'] })).toEqual(ACCEPTED);
+    expect(checkInk(VERTICAL, VERTICAL_HOOK, { strokeKinds: ['竖钩'] })).toEqual(ACCEPTED);
   });
 
   it('names the missing hook of 横钩, which only the stroke name tells from a turn', () => {
-    const verdict = check('200,300 800,300 730,390', '200,300 800,300', { strokeKinds: ['横钩'] });
+    const verdict = checkInk('200,300 800,300 730,390', '200,300 800,300', { strokeKinds: ['横钩'] });
 
     expect(verdict).toEqual(createExpectedRejection('end', { type: 'missingHook' }));
   });
 
   it('does not require a hook that the median has and the stroke name lacks', () => {
-    expect(check(VERTICAL_HOOK, VERTICAL, { strokeKinds: ['竖'] })).toEqual(ACCEPTED);
+    expect(checkInk(VERTICAL_HOOK, VERTICAL, { strokeKinds: ['竖'] })).toEqual(ACCEPTED);
   });
 
   it('does not require the hook at the closed corner of a box, even without stroke names', () => {
     const box = ['250,200 250,800', '260,210 750,200 750,820 660,780', '270,770 680,760'];
 
-    expect(check(box, '260,210 750,200 750,820', { strokeIndex: 1 })).toEqual(ACCEPTED);
+    expect(checkInk(box, '260,210 750,200 750,820', { strokeIndex: 1 })).toEqual(ACCEPTED);
   });
 });
 
@@ -145,17 +145,17 @@ describe('order', () => {
   const PARALLEL_STROKES = ['300,400 700,400', '300,500 700,500', '300,600 700,600'];
 
   it.each([1, 2])('names stroke index %i when it is written first', (writtenStrokeIndex) => {
-    expect(check(PARALLEL_STROKES, PARALLEL_STROKES[writtenStrokeIndex])).toEqual(
+    expect(checkInk(PARALLEL_STROKES, PARALLEL_STROKES[writtenStrokeIndex])).toEqual(
       createExpectedRejection('order', { type: 'laterStroke', writtenStrokeIndex }),
     );
   });
 
   it('accepts ink midway between the expected stroke and the next', () => {
-    expect(check(PARALLEL_STROKES, '300,455 700,455')).toEqual(ACCEPTED);
+    expect(checkInk(PARALLEL_STROKES, '300,455 700,455')).toEqual(ACCEPTED);
   });
 
   it('blames the missing turn when the first leg of a stroke lies near a later stroke', () => {
-    const verdict = check(['300,300 700,300 700,700', '320,380 680,380'], '300,300 700,300');
+    const verdict = checkInk(['300,300 700,300 700,700', '320,380 680,380'], '300,300 700,300');
 
     expect(verdict).toMatchObject({ reason: 'end', detail: { type: 'missingTurn' } });
   });
@@ -165,7 +165,7 @@ describe('placement', () => {
   const MOVED_HORIZONTAL = '200,680 800,680';
 
   it('describes the right shape out of position as misplaced', () => {
-    expect(check(HORIZONTAL, MOVED_HORIZONTAL)).toEqual(
+    expect(checkInk(HORIZONTAL, MOVED_HORIZONTAL)).toEqual(
       createExpectedRejection('start', { type: 'misplaced', direction: 'down' }),
     );
   });
@@ -176,7 +176,7 @@ describe('placement', () => {
     ['moved too far', '200,780 800,780', 'rejected'],
     ['off at one end only', '200,670 800,500', 'rejected'],
   ])('with lenient placement, a stroke that is %s (%s) is %s', (_, ink, status) => {
-    expect(check(HORIZONTAL, ink, { placement: 'lenient' }).status).toBe(status);
+    expect(checkInk(HORIZONTAL, ink, { placement: 'lenient' }).status).toBe(status);
   });
 
   it('with lenient placement, follows the drift of the earlier strokes', () => {
@@ -184,8 +184,8 @@ describe('placement', () => {
     const fields = { strokeIndex: 1, placement: 'lenient' } as const;
     const acceptedStrokes = [movePoints(parsePoints(medians[0]), 0, 200)];
 
-    expect(check(medians, '300,560 700,560', fields).status).toBe('rejected');
-    expect(check(medians, '300,560 700,560', { ...fields, acceptedStrokes })).toEqual(ACCEPTED);
+    expect(checkInk(medians, '300,560 700,560', fields).status).toBe('rejected');
+    expect(checkInk(medians, '300,560 700,560', { ...fields, acceptedStrokes })).toEqual(ACCEPTED);
   });
 
   it.each([
@@ -195,13 +195,13 @@ describe('placement', () => {
   ])(
     '%s (median %s, ink %s) is rejected by default, and %s with lenient placement',
     (_, median, ink, status) => {
-      expect(check(median, ink).status).toBe('rejected');
-      expect(check(median, ink, { placement: 'lenient' }).status).toBe(status);
+      expect(checkInk(median, ink).status).toBe('rejected');
+      expect(checkInk(median, ink, { placement: 'lenient' }).status).toBe(status);
     },
   );
 
   it('with lenient placement, still requires the hook', () => {
-    expect(check(VERTICAL_HOOK, VERTICAL, { placement: 'lenient' })).toMatchObject({
+    expect(checkInk(VERTICAL_HOOK, VERTICAL, { placement: 'lenient' })).toMatchObject({
       detail: { type: 'missingHook' },
     });
   });
@@ -213,21 +213,21 @@ describe('input', () => {
     ['one point', '500,500'],
     ['a coordinate that is not a number', '200,500 NaN,500 800,500'],
   ])('ignores %s', (_, ink) => {
-    expect(check(HORIZONTAL, ink)).toEqual({ status: 'ignored' });
+    expect(checkInk(HORIZONTAL, ink)).toEqual({ status: 'ignored' });
   });
 
   it('ignores no points', () => {
-    expect(check(HORIZONTAL, '0,0', { points: [] })).toEqual({ status: 'ignored' });
+    expect(checkInk(HORIZONTAL, '0,0', { points: [] })).toEqual({ status: 'ignored' });
   });
 
   it.each([
     ['502,503', 'accepted'],
     ['100,100', 'rejected'],
   ])('where the median is as short as a tap, a tap at %s is %s', (ink, status) => {
-    expect(check('500,500 505,506', ink).status).toBe(status);
+    expect(checkInk('500,500 505,506', ink).status).toBe(status);
   });
 
   it('names a strokeIndex that is out of range', () => {
-    expect(() => check(HORIZONTAL, HORIZONTAL, { strokeIndex: 1 })).toThrow('strokeIndex 1');
+    expect(() => checkInk(HORIZONTAL, HORIZONTAL, { strokeIndex: 1 })).toThrow('strokeIndex 1');
   });
 });

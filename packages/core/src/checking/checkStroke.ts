@@ -33,7 +33,8 @@ function findRejection(input: CheckInput, comparison: Comparison, align: Alignme
 /** Lenient placement also accepts ink that continues the drift of the writer's earlier strokes. */
 function findLenientRejection(input: CheckInput, comparison: Comparison): Rejection | null {
   const rejection = findRejection(input, comparison, keepPosition);
-  return rejection && findRejection(input, comparison, createDriftAlignment(input)) && rejection;
+  if (!rejection) return null;
+  return findRejection(input, comparison, createDriftAlignment(input)) ? rejection : null;
 }
 
 /** An offset that lenient placement would accept is described as the right shape out of position. */

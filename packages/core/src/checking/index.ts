@@ -1,3 +1,3 @@
 export type { CheckInput, Placement } from './checkInput';
 export { checkStroke } from './checkStroke';
-export type { Rejection, RejectionDetail, RejectionReason, StrokeRelation, StrokeVerdict } from './verdict';
+export type { Rejection, RejectionDetail, RejectionReason, StrokeVerdict } from './verdict';

@@ -24,12 +24,12 @@ interface Anchor {
   ink: Point;
 }
 
-function clamp(value: number, limit: number): number {
+function clampMagnitude(value: number, limit: number): number {
   return Math.max(-limit, Math.min(limit, value));
 }
 
 /** Moves `target` by the error that both ends of `ink` share. An error at one end only moves nothing. */
-function shiftTowards(ink: readonly Point[], target: readonly Point[]): Point[] {
+function shiftTarget(ink: readonly Point[], target: readonly Point[]): Point[] {
   const startOffset = getOffset(target[0], ink[0]);
   const endOffset = getOffset(target[LAST_SAMPLE], ink[LAST_SAMPLE]);
   const [x, y] = interpolatePoint(startOffset, endOffset, 0.5);
@@ -39,7 +39,7 @@ function shiftTowards(ink: readonly Point[], target: readonly Point[]): Point[] 
 }
 
 /** Enlarges `target` about the midpoint of its ends, by as much as both ends of `ink` overshoot. */
-function enlargeTowards(ink: readonly Point[], target: readonly Point[]): Point[] {
+function enlargeTarget(ink: readonly Point[], target: readonly Point[]): Point[] {
   const center = interpolatePoint(target[0], target[LAST_SAMPLE], 0.5);
   const radius = getDistance(center, target[0]) || 1;
   const inkRadius = Math.min(getDistance(center, ink[0]), getDistance(center, ink[LAST_SAMPLE]));
@@ -56,11 +56,10 @@ export function findPlacementFault(
 ): PositionFault | null {
   const fault = findPositionFault(ink, target, tolerance);
   if (!fault || placement === 'standard') return fault;
-  const shiftedTarget = shiftTowards(ink, target);
+  const shiftedTarget = shiftTarget(ink, target);
   const shiftedFault = findPositionFault(ink, shiftedTarget, tolerance);
-  return (
-    shiftedFault && findPositionFault(ink, enlargeTowards(ink, shiftedTarget), tolerance) && shiftedFault
-  );
+  if (!shiftedFault) return null;
+  return findPositionFault(ink, enlargeTarget(ink, shiftedTarget), tolerance) ? shiftedFault : null;
 }
 
 /** Fits error = offset + scale × (position − center) along `axis`, by weighted ridge regression. */
@@ -85,8 +84,14 @@ function fitAxis(
     productSum += weights[index] * x * error;
   });
   const determinant = weightSum * squareSum - positionSum * positionSum;
-  const offset = clamp((squareSum * errorSum - positionSum * productSum) / determinant, MAX_DRIFT_OFFSET);
-  const scale = clamp((weightSum * productSum - positionSum * errorSum) / determinant, MAX_DRIFT_SCALE);
+  const offset = clampMagnitude(
+    (squareSum * errorSum - positionSum * productSum) / determinant,
+    MAX_DRIFT_OFFSET,
+  );
+  const scale = clampMagnitude(
+    (weightSum * productSum - positionSum * errorSum) / determinant,
+    MAX_DRIFT_SCALE,
+  );
   return (value) => value + offset + scale * (value - center[axis]);
 }
 

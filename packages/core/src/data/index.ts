@@ -5,4 +5,4 @@ export * from './curriculum';
 export { DamagedAssetError } from './decodeAsset';
 export type { LicenseId, LicenseTexts } from './licenses';
 export { getMeaningForReading } from './meaning';
-export { parseOutlinePath, type OutlineSegment } from './outlinePath';
+export { parseOutlinePath } from './outlinePath';

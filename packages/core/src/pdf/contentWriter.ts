@@ -27,21 +27,21 @@ export interface PageContent {
   formRefs: FormRefs;
 }
 
-function formatLength(length: number): number {
-  return Math.round(length * 1000) / 1000;
+function roundOperand(value: number): number {
+  return Math.round(value * 1000) / 1000;
 }
 
-function formatScale(length: number): number {
+function getBoxScale(length: number): number {
   return Math.round((length / BOX_SIZE) * 1e6) / 1e6;
 }
 
 function formatColor(color: string): string {
   const rgb = parseInt(color.slice(1), 16);
-  return `${formatLength((rgb >> 16) / 255)} ${formatLength(((rgb >> 8) & 255) / 255)} ${formatLength((rgb & 255) / 255)}`;
+  return `${roundOperand((rgb >> 16) / 255)} ${roundOperand(((rgb >> 8) & 255) / 255)} ${roundOperand((rgb & 255) / 255)}`;
 }
 
 function translateOperators(x: number, y: number, operators: string): string {
-  return `q 1 0 0 1 ${formatLength(x)} ${formatLength(y)} cm ${operators} Q\n`;
+  return `q 1 0 0 1 ${roundOperand(x)} ${roundOperand(y)} cm ${operators} Q\n`;
 }
 
 /** Marked content gives screen readers and other tools the text that the outlines stand for. */
@@ -85,7 +85,7 @@ export function createContentWriter(context: PDFContext): (page: SheetPage) => P
   }
 
   function writeOutline({ paths, x, y, width, height, color }: OutlineMark, formRefs: FormRefs): string {
-    const matrix = `${formatScale(width)} 0 0 ${formatScale(height)} ${formatLength(x)} ${formatLength(y)}`;
+    const matrix = `${getBoxScale(width)} 0 0 ${getBoxScale(height)} ${roundOperand(x)} ${roundOperand(y)}`;
     const calls = paths.map((path) => writeFormCall(path, formRefs)).join(' ');
     return `q ${formatColor(color)} rg ${matrix} cm ${calls} Q\n`;
   }

@@ -1,3 +1,3 @@
 export { describeProportions, type Proportions } from './proportions';
-export { PASSING_SCORE, scoreAttempt, type AttemptScore } from './scores';
+export { PASSING_SCORE, scoreAttempt } from './scores';
 export { findStructureRemarks, type StructureRemark } from './structureRemarks';

@@ -3,9 +3,11 @@ import path from 'node:path';
 import type { CharacterAnalysis } from '@inkgrid/core';
 import cnchar from 'cnchar';
 import radicalPlugin from 'cnchar-radical';
+import { compareCodePoints } from '../collections';
 import { readIdsTable } from '../decomposition';
+import { readStandardCharacters } from '../reference/standardCharacters';
 import { readStrokeOrder } from '../reference/strokeOrder';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableCharacters, readTableRows } from '../sourceGlyphs/tableFile';
 import { CharacterAnalyzer } from './characterAnalyzer';
 import { readComponentForms } from './componentForms';
 import { readMainForms } from './radicalTable';
@@ -22,8 +24,11 @@ function getDictionaryForm(character: string): string {
 }
 
 function readSources(referenceDirectory: string): AnalysisSources {
-  const readText = (file: string): string => readFileSync(path.join(referenceDirectory, file), 'utf8');
-  const lists = JSON.parse(readText('curriculum/characters.json')) as Record<string, Iterable<string>>;
+  const singleCharactersFile = path.join(
+    referenceDirectory,
+    'decomposition',
+    'single-component-characters.txt',
+  );
   const corrections = readTableRows('analysis/splitCorrections.tsv');
   return {
     idsTable: new Map([
@@ -39,10 +44,10 @@ function readSources(referenceDirectory: string): AnalysisSources {
     mainForms: readMainForms(),
     componentForms: readComponentForms(),
     singleCharacters: new Set([
-      ...readText('decomposition/single-component-characters.txt').trim(),
-      ...readTableRows('analysis/singleCharacters.tsv').flatMap(([characters]) => [...characters]),
+      ...readFileSync(singleCharactersFile, 'utf8').trim(),
+      ...readTableCharacters('analysis/singleCharacters.tsv'),
     ]),
-    standardCharacters: new Set([...lists.standardLevel1, ...lists.standardLevel2, ...lists.standardLevel3]),
+    standardCharacters: new Set(readStandardCharacters(referenceDirectory)),
   };
 }
 
@@ -57,7 +62,7 @@ export function analyzeCharacters(referenceDirectory: string): Map<string, Chara
   );
   return new Map(
     [...new Set([...basicCharacters, ...sources.standardCharacters])]
-      .sort((first, second) => Number(first.codePointAt(0)) - Number(second.codePointAt(0)))
+      .sort(compareCodePoints)
       .map((character) => [character, analyzer.analyzeCharacter(character, getDictionaryForm(character))]),
   );
 }

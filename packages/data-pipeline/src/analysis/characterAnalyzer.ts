@@ -1,7 +1,7 @@
 import type { CharacterAnalysis, Component, Structure } from '@inkgrid/core';
-import type { ComponentTree, Part } from '../decomposition';
+import { type ComponentTree, getAxis, type Part } from '../decomposition';
 import { isDisplayable } from './componentForms';
-import { getAxis, isEnclosure, isSingleStroke } from './componentTree';
+import { isEnclosure, isSingleStroke } from './componentTree';
 import { findDictionaryPart } from './dictionaryRadical';
 import { RadicalRules } from './radicalRules';
 import { type AnalysisSources, TreeBuilder } from './treeBuilder';
@@ -71,9 +71,9 @@ export class CharacterAnalyzer {
   /** 阝 is 阜 on the left of its neighbour and 邑 on the right. */
   private getMainForm({ component, strokeIndices }: Part, tree: ComponentTree): string {
     const isLast = strokeIndices.at(-1) === tree.sequence.length - 1;
-    const isLeftEar =
+    const isLeftForm =
       component === '阝' && (strokeIndices[0] === 0 || (!isLast && getAxis(tree) !== 'vertical'));
-    return isLeftEar ? '阜' : (this.sources.mainForms.get(component) ?? component);
+    return isLeftForm ? '阜' : (this.sources.mainForms.get(component) ?? component);
   }
 
   private findDictionaryRadical(

@@ -1,5 +1,5 @@
-import type { ComponentTree } from '../decomposition';
-import { getAxis, isEnclosure } from './componentTree';
+import { type ComponentTree, getAxis } from '../decomposition';
+import { isEnclosure } from './componentTree';
 
 type Side = 'left' | 'right' | 'top' | 'bottom';
 

@@ -1,5 +1,5 @@
-import type { ComponentTree, Part } from '../decomposition';
-import { getAxis, isEnclosure, isSingleStroke, OVERLAY_OPERATOR } from './componentTree';
+import { type ComponentTree, getAxis, OVERLAY_OPERATOR, type Part } from '../decomposition';
+import { isEnclosure, isSingleStroke } from './componentTree';
 import { type EdgePart, listEdgeParts } from './edgeParts';
 import type { TreeBuilder } from './treeBuilder';
 
@@ -24,24 +24,24 @@ export class RadicalRules {
 
   findRadical(tree: ComponentTree, isSingle: boolean): Part {
     if (this.builder.isRadical(tree)) return tree;
-    const positionedPart = isSingle ? undefined : this.findByPosition(tree);
-    return positionedPart ?? this.findAtFirstStroke(tree) ?? getFirstStrokePart(tree);
+    const positionedPart = isSingle ? undefined : this.findRadicalByPosition(tree);
+    return positionedPart ?? this.findFirstStrokeRadical(tree) ?? getFirstStrokePart(tree);
   }
 
   private isMultiStrokeRadical(part: Part): boolean {
     return this.builder.isRadical(part) && !isSingleStroke(part);
   }
 
-  private findByPosition(tree: ComponentTree): Part | undefined {
+  private findRadicalByPosition(tree: ComponentTree): Part | undefined {
     if (tree.operator === OVERLAY_OPERATOR) return undefined;
     const leadingPart = this.findLeadingRadical(tree);
-    if (leadingPart) return this.findLargestNested(tree, leadingPart);
+    if (leadingPart) return this.findLargestNestedRadical(tree, leadingPart);
 
     const edgeParts = listEdgeParts({ tree, coveredSides: [] });
     const trailingPart = edgeParts.at(1)?.tree;
     const isEnclosedStroke = trailingPart && isEnclosure(tree) && isSingleStroke(trailingPart);
     if (trailingPart && this.builder.isRadical(trailingPart) && !isEnclosedStroke) return trailingPart;
-    return this.findOnEdges(edgeParts);
+    return this.findEdgeRadical(edgeParts);
   }
 
   /** The left, top or outer part. The leftmost of three columns counts, however they are grouped (鸿). */
@@ -58,7 +58,7 @@ export class RadicalRules {
   }
 
   /** Where radicals nest at one position, the one with the most strokes: 音 in 章, not 立. */
-  private findLargestNested(parent: Part, part: Part): Part {
+  private findLargestNestedRadical(parent: Part, part: Part): Part {
     return this.builder
       .listAlternatives(parent)
       .map(([first]) => first)
@@ -68,7 +68,7 @@ export class RadicalRules {
   }
 
   /** Searches the parts of the parts, level by level, left before right and top before bottom. */
-  private findOnEdges(parents: EdgePart[]): Part | undefined {
+  private findEdgeRadical(parents: EdgePart[]): Part | undefined {
     if (parents.length === 0) return undefined;
     const compounds = parents.filter(({ tree }) => !this.builder.isAtomic(tree));
     for (const parent of compounds) {
@@ -76,16 +76,16 @@ export class RadicalRules {
       const isLeadingExposed = parts.includes(parent.tree.children[0]);
       const leadingPart = isLeadingExposed ? this.findLeadingRadical(parent.tree) : undefined;
       const match = [leadingPart ?? [], parts].flat().find((part) => this.isMultiStrokeRadical(part));
-      if (match) return this.findLargestNested(parent.tree, match);
+      if (match) return this.findLargestNestedRadical(parent.tree, match);
     }
-    return this.findOnEdges(compounds.flatMap(listEdgeParts));
+    return this.findEdgeRadical(compounds.flatMap(listEdgeParts));
   }
 
   /** A radical that starts with the first stroke and that no stroke crosses is larger than that stroke: 六, 太. */
-  private findAtFirstStroke(tree: ComponentTree): Part | undefined {
+  private findFirstStrokeRadical(tree: ComponentTree): Part | undefined {
     if (tree.operator === null || tree.operator === OVERLAY_OPERATOR) return undefined;
     const [first] = tree.children;
     if (first.strokeIndices[0] !== 0) return undefined;
-    return this.isMultiStrokeRadical(first) ? first : this.findAtFirstStroke(first);
+    return this.isMultiStrokeRadical(first) ? first : this.findFirstStrokeRadical(first);
   }
 }

@@ -1,5 +1,5 @@
-import type { ComponentTree } from '../decomposition';
-import { getAxis, isEnclosure, isSingleStroke } from './componentTree';
+import { type ComponentTree, getAxis } from '../decomposition';
+import { isEnclosure, isSingleStroke } from './componentTree';
 
 export interface RegroupContext {
   /** Builds the component that `children` form under `operator`. */

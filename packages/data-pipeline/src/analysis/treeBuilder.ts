@@ -1,15 +1,17 @@
 import {
   type ComponentTree,
+  createWholePart,
   Decomposer,
   type IdsTable,
-  type Part,
+  OVERLAY_OPERATOR,
   parseIds,
+  type Part,
   rebasePart,
+  selectDigits,
   type Split,
 } from '../decomposition';
-import { selectDigits } from '../decomposition/decomposer';
 import { type ComponentForms, getWrittenForm, isDisplayable } from './componentForms';
-import { isSingleStroke, OVERLAY_OPERATOR } from './componentTree';
+import { isSingleStroke } from './componentTree';
 import { type RegroupContext, regroupParts } from './regroupParts';
 
 export interface AnalysisSources {
@@ -33,10 +35,6 @@ const SINGLE_STROKE_COST = 1.5;
 /** An overlay is the last resort, and 行 around 圭 wins over the graphical 徍 beside 亍. */
 const OPERATOR_COSTS: Record<string, number> = { [OVERLAY_OPERATOR]: 3, '⿴': -0.7 };
 
-function listIndices(sequence: string): number[] {
-  return Array.from(sequence, (_, index) => index);
-}
-
 /** Builds the tree of components that a teacher would give, from the candidate splits of the IDS data. */
 export class TreeBuilder implements RegroupContext {
   private readonly decomposer: Decomposer;
@@ -57,14 +55,13 @@ export class TreeBuilder implements RegroupContext {
   buildCharacterTree(character: string): ComponentTree {
     const sequence = this.sources.sequences.get(character);
     if (sequence === undefined) throw new Error(`character ${character} has no standard sequence`);
-    const strokeIndices = listIndices(sequence);
-    return { ...this.buildTree({ component: character, sequence, strokeIndices }), component: character };
+    return { ...this.buildTree(createWholePart(character, sequence)), component: character };
   }
 
   /** The parts of each split of `part` that the IDS data gives, as written forms. */
   listAlternatives(part: Part): Part[][] {
     return this.listSplits(part).map((split) =>
-      split.parts.map((child) => this.nameForm(rebasePart(child, part.strokeIndices))),
+      split.parts.map((child) => this.applyWrittenForm(rebasePart(child, part.strokeIndices))),
     );
   }
 
@@ -87,7 +84,7 @@ export class TreeBuilder implements RegroupContext {
       )
       .sort((first, second) => first.index - second.index);
     const ids = operator + children.map((child) => child.component).join('');
-    return this.regroup({
+    return this.regroupTree({
       component: this.componentsByIds.get(ids) ?? ids,
       sequence: strokes.map((stroke) => stroke.digit).join(''),
       strokeIndices: strokes.map((stroke) => stroke.index),
@@ -102,7 +99,7 @@ export class TreeBuilder implements RegroupContext {
     if (!expression || sequence !== this.sources.sequences.get(component))
       return this.decomposer.listSplits(component, sequence);
     const parts = expression.operands.map((operand, operandIndex) => {
-      const strokeIndices = listIndices(sequence).filter(
+      const strokeIndices = createWholePart(component, sequence).strokeIndices.filter(
         (index) => firstIndices.includes(index) === (operandIndex === 0),
       );
       return { component: operand, sequence: selectDigits(sequence, strokeIndices), strokeIndices };
@@ -110,13 +107,13 @@ export class TreeBuilder implements RegroupContext {
     return [{ operator: expression.operator, parts, cost: 0 }];
   }
 
-  private nameForm(part: Part): Part {
+  private applyWrittenForm(part: Part): Part {
     return { ...part, component: getWrittenForm(this.sources.componentForms, part) };
   }
 
   private calculatePartCost(part: Part): number {
     if (isSingleStroke(part)) return SINGLE_STROKE_COST;
-    const { component } = this.nameForm(part);
+    const { component } = this.applyWrittenForm(part);
     if (this.isFamiliar({ component })) return 0;
     return isDisplayable(component) ? RARE_PART_COST : UNDISPLAYABLE_PART_COST;
   }
@@ -131,10 +128,10 @@ export class TreeBuilder implements RegroupContext {
       .toSorted((first, second) => this.calculateSplitCost(first) - this.calculateSplitCost(second))
       .at(0);
     const children = split?.parts.map((child) => this.buildTree(rebasePart(child, part.strokeIndices))) ?? [];
-    return this.regroup({ ...this.nameForm(part), operator: split?.operator ?? null, children });
+    return this.regroupTree({ ...this.applyWrittenForm(part), operator: split?.operator ?? null, children });
   }
 
-  private regroup(tree: ComponentTree): ComponentTree {
+  private regroupTree(tree: ComponentTree): ComponentTree {
     if (tree.operator === null || this.sources.singleCharacters.has(tree.component)) return tree;
     const [operator, children] = regroupParts(tree, this) ?? [tree.operator, tree.children];
     return { ...tree, operator, children };

@@ -11,7 +11,7 @@ import {
 } from '../dictionary';
 import { loadGlyphs } from '../glyphs/loadGlyphs';
 import type { AssetSources } from './assetSources';
-import { groupValues } from '../collections';
+import { compareCodePoints, groupValues } from '../collections';
 import { loadLicenseTexts } from './licenses';
 
 function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
@@ -33,7 +33,7 @@ function loadCharacters(levelLists: AssetSources['levelLists']): Character[] {
       (first, second) =>
         getFrequency(second) - getFrequency(first) ||
         first.totalStrokes - second.totalStrokes ||
-        first.code.codePointAt(0)! - second.code.codePointAt(0)!,
+        compareCodePoints(first.code, second.code),
     );
 }
 

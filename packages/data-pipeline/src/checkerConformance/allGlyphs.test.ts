@@ -5,23 +5,17 @@ import {
   type Point,
   type Stroke,
 } from '@inkgrid/core';
-import { beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 
+import { loadLibraryGlyphs } from '../verification/loadLibraryGlyphs';
 import { library } from './testing/glyphChecks';
-import { drawAsTaught } from './testing/taughtStroke';
+import { drawTaughtStroke } from './testing/taughtStroke';
 
-const glyphs = new Map<string, readonly Stroke[]>();
-
-beforeAll(async () => {
-  for (const code of await library.loadCharacterCodes()) {
-    const glyph = (await library.loadCharacter(code))?.glyph;
-    if (glyph) glyphs.set(code, glyph.strokes);
-  }
-});
+const glyphs = await loadLibraryGlyphs(library);
 
 /** Each character that `drawStroke` does not complete, with the stroke at which it stops. */
 function findIncompleteCharacters(grid: Grid, drawStroke: (stroke: Stroke) => readonly Point[]) {
-  return [...glyphs].flatMap(([code, strokes]) => {
+  return [...glyphs].flatMap(([code, { strokes }]) => {
     let session = createWritingSession(strokes, { grid, placement: 'standard', hintsEnabled: false });
     for (const [index, stroke] of strokes.entries()) {
       const points = drawStroke(stroke).map(([x, y]) => [x, y, 0] as const);
@@ -42,5 +36,5 @@ it.each(['mi', 'tian'] as const)('completes every character from its own medians
 });
 
 it('completes every character on tian when its strokes are drawn as they are taught', () => {
-  expect(findIncompleteCharacters('tian', drawAsTaught)).toEqual([]);
+  expect(findIncompleteCharacters('tian', drawTaughtStroke)).toEqual([]);
 });

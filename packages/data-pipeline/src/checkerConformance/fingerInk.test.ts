@@ -1,9 +1,9 @@
 import { randomLcg } from 'd3-random';
 import { expect, it } from 'vitest';
 
-import { DISTORTIONS, distortStroke, type Uniform } from './testing/fingerStroke';
+import { DISTORTIONS, distortStroke, type UniformSampler } from './testing/fingerStroke';
 import { checkInk, library, loadStrokes } from './testing/glyphChecks';
-import { drawAsTaught } from './testing/taughtStroke';
+import { drawTaughtStroke } from './testing/taughtStroke';
 
 const SEED = 2312;
 const COMMON_CODES = (await library.loadCharacterCodes()).slice(0, 1000);
@@ -12,14 +12,14 @@ const ALL_DISTORTIONS = Object.values(DISTORTIONS);
 /** The verdict on each stroke of `codes`, distorted from its median or from its taught form. */
 async function checkFingerInk(codes: readonly string[], distortions: typeof ALL_DISTORTIONS) {
   const random = randomLcg(SEED);
-  const uniform: Uniform = (min, max) => min + random() * (max - min);
+  const sampleUniform: UniformSampler = (min, max) => min + random() * (max - min);
   const verdicts = [];
   for (const code of codes) {
     const strokes = await loadStrokes(code);
     const medians = strokes.map(({ median }) => median);
     const strokeKinds = strokes.map(({ kind }) => kind);
     const inks = strokes.map((stroke) =>
-      distortStroke(random() < 0.5 ? stroke.median : drawAsTaught(stroke), distortions, uniform),
+      distortStroke(random() < 0.5 ? stroke.median : drawTaughtStroke(stroke), distortions, sampleUniform),
     );
     for (const [index, ink] of inks.entries()) {
       const verdict = checkInk(medians, index, ink, { strokeKinds, acceptedStrokes: inks.slice(0, index) });

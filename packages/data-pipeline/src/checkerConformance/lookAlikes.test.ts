@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { checkInk, loadMedians, loadStrokes } from './testing/glyphChecks';
-import { drawAsTaught } from './testing/taughtStroke';
+import { drawTaughtStroke } from './testing/taughtStroke';
 
 /** Written character, expected character, deciding stroke number, detail, and the other stroke's number. */
 const CASES = [
@@ -103,7 +103,7 @@ it('rejects 末 written large for 未, although its second stroke is longer than
 
 it('rejects 己 written high for 已, although its last stroke starts above the snapped second', async () => {
   const inks = (await loadStrokes('己')).map((stroke) =>
-    drawAsTaught(stroke).map(([x, y]) => [x, y - 42] as const),
+    drawTaughtStroke(stroke).map(([x, y]) => [x, y - 42] as const),
   );
 
   expect(checkInk(await loadMedians('已'), 2, inks[2], { acceptedStrokes: inks.slice(0, 2) })).toMatchObject({

@@ -45,7 +45,7 @@ function createAttempts(maxOffset: number, maxStrokesAhead: number): fc.Arbitrar
 const faithfulAttempts = createAttempts(8, 0);
 const mixedAttempts = createAttempts(150, 1);
 
-function check({ medians, strokeIndex, points }: Attempt, fields: Partial<CheckInput> = {}) {
+function checkAttempt({ medians, strokeIndex, points }: Attempt, fields: Partial<CheckInput> = {}) {
   return checkInk(medians, strokeIndex, points, fields);
 }
 
@@ -70,7 +70,7 @@ describe('how the ink was sampled', () => {
         ),
       );
 
-      expect(getOutcome(check({ ...attempt, points }))).toBe(getOutcome(check(attempt)));
+      expect(getOutcome(checkAttempt({ ...attempt, points }))).toBe(getOutcome(checkAttempt(attempt)));
     });
   });
 
@@ -79,7 +79,7 @@ describe('how the ink was sampled', () => {
     assertProperty(fc.tuple(mixedAttempts, repeatCounts), ([attempt, counts]) => {
       const points = attempt.points.flatMap((point, index) => Array(counts[index]).fill(point));
 
-      expect(check({ ...attempt, points })).toEqual(check(attempt));
+      expect(checkAttempt({ ...attempt, points })).toEqual(checkAttempt(attempt));
     });
   });
 
@@ -94,14 +94,14 @@ describe('how the ink was sampled', () => {
           (Math.round((value * canvasSize) / BOX_SIZE) * BOX_SIZE) / canvasSize;
         const points = drawInk(attempt.points).map(([x, y]): Point => [snapToPixel(x), snapToPixel(y)]);
 
-        expect(check({ ...attempt, points }).status).toBe(status);
+        expect(checkAttempt({ ...attempt, points }).status).toBe(status);
       },
     );
   });
 
   it('ignores one point anywhere', () => {
     assertProperty(fc.tuple(faithfulAttempts, createOffsets(2000)), ([attempt, point]) => {
-      expect(check({ ...attempt, points: [point] })).toEqual({ status: 'ignored' });
+      expect(checkAttempt({ ...attempt, points: [point] })).toEqual({ status: 'ignored' });
     });
   });
 
@@ -109,7 +109,7 @@ describe('how the ink was sampled', () => {
     assertProperty(
       faithfulAttempts,
       (attempt) => {
-        expect(check({ ...attempt, points: resamplePolyline(attempt.points, 10_000) }).status).toBe(
+        expect(checkAttempt({ ...attempt, points: resamplePolyline(attempt.points, 10_000) }).status).toBe(
           'accepted',
         );
       },
@@ -126,7 +126,7 @@ describe('how the ink was sampled', () => {
           y + 70 * Math.sin(index * 1.3),
         ]);
 
-        expect(check({ ...attempt, points }).status).toBe('rejected');
+        expect(checkAttempt({ ...attempt, points }).status).toBe('rejected');
       },
       50,
     );
@@ -139,14 +139,14 @@ describe('how the ink was sampled', () => {
     assertProperty(fc.tuple(faithfulAttempts, outsidePoints, fc.nat(24)), ([attempt, point, index]) => {
       const points = attempt.points.toSpliced(index, 0, point);
 
-      expect(check({ ...attempt, points }, { placement: 'lenient' }).status).toBe('rejected');
+      expect(checkAttempt({ ...attempt, points }, { placement: 'lenient' }).status).toBe('rejected');
     });
   });
 });
 
 describe('the order of strictness', () => {
   function isAccepted(attempt: Attempt, fields: Partial<CheckInput>) {
-    return check(attempt, fields).status === 'accepted';
+    return checkAttempt(attempt, fields).status === 'accepted';
   }
 
   it.each(['standard', 'lenient'] as const)(

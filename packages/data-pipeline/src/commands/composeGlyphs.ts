@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { loadCharacterAnalyses } from '../analysis';
+import { getReferenceDirectory } from '../commandArguments';
 import { composeGlyphs } from '../composition/composeGlyphs';
 import { createComponentIndex } from '../composition/createComponentIndex';
 import { openGuideFonts } from '../composition/guides';
@@ -12,7 +13,6 @@ import { Decomposer, readIdsTable } from '../decomposition';
 import { PIPELINE_DIRECTORY } from '../paths';
 import { readStrokeOrder } from '../reference/strokeOrder';
 import { loadSourceGlyphs } from '../sourceGlyphs';
-import { getReferenceDirectory } from './referenceDirectoryArgument';
 
 const REVIEW_DIRECTORY = path.join(PIPELINE_DIRECTORY, 'output', 'composition');
 

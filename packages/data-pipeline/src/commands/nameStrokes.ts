@@ -1,3 +1,4 @@
+import { getReferenceDirectory } from '../commandArguments';
 import { Decomposer, readIdsTable } from '../decomposition';
 import { readStrokeOrder } from '../reference/strokeOrder';
 import { loadCorrectedGlyphs } from '../sourceGlyphs/correctedGlyphs';
@@ -5,7 +6,6 @@ import { STROKE_NAMES_TABLE } from '../sourceGlyphs/loadSourceGlyphs';
 import { writeTableRows } from '../sourceGlyphs/tableFile';
 import { readComponentNames } from '../strokeNames/componentNames';
 import { nameStrokes } from '../strokeNames/nameStrokes';
-import { getReferenceDirectory } from './referenceDirectoryArgument';
 
 const referenceDirectory = getReferenceDirectory('name:strokes');
 const sequences = readStrokeOrder(referenceDirectory);

@@ -1,6 +1,6 @@
 import { openBuiltLibrary } from '../assets/builtAssets';
+import { getReferenceDirectory } from '../commandArguments';
 import { verifyBuiltData } from '../verification/verifyBuiltData';
-import { getReferenceDirectory } from './referenceDirectoryArgument';
 
 const { summaryLines, failures } = await verifyBuiltData(
   openBuiltLibrary(),

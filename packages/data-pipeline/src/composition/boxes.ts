@@ -41,9 +41,14 @@ export function transformBox(box: BoundingBox, transform: Transform): BoundingBo
 }
 
 export function averageBoxes(boxes: readonly BoundingBox[]): BoundingBox {
-  const average = (side: keyof BoundingBox): number =>
+  const averageSide = (side: keyof BoundingBox): number =>
     boxes.reduce((sum, box) => sum + box[side], 0) / boxes.length;
-  return { left: average('left'), top: average('top'), right: average('right'), bottom: average('bottom') };
+  return {
+    left: averageSide('left'),
+    top: averageSide('top'),
+    right: averageSide('right'),
+    bottom: averageSide('bottom'),
+  };
 }
 
 export function transformStrokes(strokes: readonly PlacedStroke[], transform: Transform): PlacedStroke[] {

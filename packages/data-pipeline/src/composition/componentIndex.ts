@@ -1,17 +1,11 @@
-import { type BoundingBox, STROKE_KINDS } from '@inkgrid/core';
+import type { BoundingBox } from '@inkgrid/core';
 
-import type { Decomposer, Part, Split } from '../decomposition';
+import { type Decomposer, getAxis, getComponentKey, type Part, type Split } from '../decomposition';
+import { getClassSequence } from '../glyphs/classSequence';
 import type { PlacedStroke } from '../glyphs/placedStroke';
 import { calculateResizeCost, getCenter, getStrokesBox } from './boxes';
-import { getComponentKey, LayoutIndex } from './layoutIndex';
-import {
-  calculatePositionCost,
-  getPartPosition,
-  isColumnOperator,
-  isRowOperator,
-  type Position,
-  WHOLE_CHARACTER,
-} from './position';
+import { LayoutIndex } from './layoutIndex';
+import { calculatePositionCost, getPartPosition, type Position, WHOLE_CHARACTER } from './position';
 import { type Ranked, selectLowest } from './selectLowest';
 
 export type Component = Omit<Part, 'strokeIndices'>;
@@ -34,16 +28,16 @@ const MAX_SHARED_EXTENT = 0.85;
 const SIMPLE_STROKES: Record<string, string> = { 1: '一', 2: '丨', 3: '丿', 4: '丶' };
 
 /** False when the boxes show that the strokes were assigned to the wrong parts. */
-function isLayoutPlausible(operator: string, partBoxes: BoundingBox[]): boolean {
-  if (!isRowOperator(operator) && !isColumnOperator(operator)) return true;
-  const [axis, start, end] = isRowOperator(operator)
-    ? ([0, 'left', 'right'] as const)
-    : ([1, 'top', 'bottom'] as const);
+function isLayoutPlausible(split: Split, partBoxes: BoundingBox[]): boolean {
+  const axis = getAxis(split);
+  if (axis === undefined) return true;
+  const [axisIndex, start, end] =
+    axis === 'horizontal' ? ([0, 'left', 'right'] as const) : ([1, 'top', 'bottom'] as const);
   return partBoxes.slice(1).every((box, index) => {
     const previous = partBoxes[index];
     const largerExtent = Math.max(previous[end] - previous[start], box[end] - box[start]);
     return (
-      getCenter(previous)[axis] < getCenter(box)[axis] &&
+      getCenter(previous)[axisIndex] < getCenter(box)[axisIndex] &&
       previous[end] - box[start] < MAX_SHARED_EXTENT * largerExtent
     );
   });
@@ -58,7 +52,7 @@ export class ComponentIndex {
 
   /** Indexes `strokes` as a whole and as the components that its splits reach. */
   addGlyph(character: string, strokes: readonly PlacedStroke[], baseCost: number): void {
-    const sequence = strokes.map(({ source }) => STROKE_KINDS[source.kind].strokeClass).join('');
+    const sequence = getClassSequence(strokes.map(({ source }) => source));
     const instance = { strokes, box: getStrokesBox(strokes), position: WHOLE_CHARACTER, baseCost };
     this.addInstance({ component: character, sequence }, instance, 0, new Map());
   }
@@ -112,7 +106,7 @@ export class ComponentIndex {
         part.strokeIndices.map((index) => instance.strokes[index]),
       );
       const partBoxes = partStrokes.map(getStrokesBox);
-      if (!isLayoutPlausible(split.operator, partBoxes)) continue;
+      if (!isLayoutPlausible(split, partBoxes)) continue;
       this.layouts.addSplit(split, instance.box, partBoxes);
       split.parts.forEach((part, index) => {
         const position = getPartPosition(instance.position, split.operator, index, split.parts.length);

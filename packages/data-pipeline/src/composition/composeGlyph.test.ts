@@ -42,7 +42,7 @@ describe('composeGlyph', () => {
     expect(getWorstError(result, '村')).toBeLessThan(70);
   });
 
-  it('passes over a guide that shows another form', () => {
+  it('skips a guide that shows another form', () => {
     const guides = [createGuide('回'), createGuide('村', false)];
 
     const { composition } = composeGlyph(createIndex('柱杆付肘'), getTarget('村'), guides);

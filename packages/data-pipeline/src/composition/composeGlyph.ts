@@ -1,9 +1,10 @@
 import { type BoundingBox, getBoundingBox } from '@inkgrid/core';
 
+import { createWholePart, OVERLAY_OPERATOR } from '../decomposition';
 import type { Component, ComponentIndex } from './componentIndex';
 import type { Guide } from './guides';
 import { planComponents, type PlanOptions, type Slot } from './planning';
-import { OVERLAY_OPERATOR, WHOLE_CHARACTER } from './position';
+import { WHOLE_CHARACTER } from './position';
 import { fitComponents, refineComponents } from './refinement';
 import { separateComponents } from './spacing';
 import { type Composition, findDefect, measureComposition } from './validation';
@@ -45,7 +46,7 @@ function getGlyphBox(index: ComponentIndex, target: Component, guide: Guide | nu
 
 function createWholeSlot(index: ComponentIndex, target: Component, guide: Guide | null): Slot {
   return {
-    part: { ...target, strokeIndices: [...target.sequence].map((_, strokeIndex) => strokeIndex) },
+    part: createWholePart(target.component, target.sequence),
     position: WHOLE_CHARACTER,
     box: getGlyphBox(index, target, guide),
   };

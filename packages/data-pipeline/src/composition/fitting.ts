@@ -40,7 +40,7 @@ class AxisRegression {
     this.sumProduct += weight * source * target;
   }
 
-  solve({ scaleStiffness, maxScale }: FitOptions): [scale: number, translation: number] {
+  solveTransform({ scaleStiffness, maxScale }: FitOptions): [scale: number, translation: number] {
     const meanSource = this.sumSource / this.totalWeight;
     const meanTarget = this.sumTarget / this.totalWeight;
     const variance = this.sumSourceSquared - meanSource * this.sumSource;
@@ -98,9 +98,9 @@ class GroupRegression {
     this.yAxis.addPair(y, y, weight);
   }
 
-  solve(options: FitOptions): Transform {
-    const [scaleX, translateX] = this.xAxis.solve(options);
-    const [scaleY, translateY] = this.yAxis.solve(options);
+  solveTransform(options: FitOptions): Transform {
+    const [scaleX, translateX] = this.xAxis.solveTransform(options);
+    const [scaleY, translateY] = this.yAxis.solveTransform(options);
     return { scaleX, scaleY, translateX, translateY };
   }
 }
@@ -152,7 +152,7 @@ export function fitGroups(
         toStrokes.distances[guideIndex],
       ),
     );
-    transforms = regressions.map((regression) => regression.solve(options));
+    transforms = regressions.map((regression) => regression.solveTransform(options));
   }
   return groups.map((strokes, index) => transformStrokes(strokes, transforms[index]));
 }

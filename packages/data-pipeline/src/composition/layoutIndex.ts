@@ -1,6 +1,6 @@
 import type { BoundingBox } from '@inkgrid/core';
 
-import type { Part, Split } from '../decomposition';
+import { getComponentKey, type Part, type Split } from '../decomposition';
 import { averageBoxes, calculateResizeCost, createBoxTransform, transformBox } from './boxes';
 import { selectLowest } from './selectLowest';
 
@@ -20,11 +20,6 @@ const CLASS_COUNT_WEIGHT = 1 / 3;
 const STROKE_COUNT_WEIGHT = 1.5;
 /** Bounds the search among templates that share only the operator. */
 const MAX_UNRELATED_TEMPLATE_COUNT = 1500;
-
-/** Identifies a component together with the standard's stroke classes for it. */
-export function getComponentKey({ component, sequence }: Omit<Part, 'strokeIndices'>): string {
-  return `${component} ${sequence}`;
-}
 
 /** Square roots, because the room that a part takes grows more slowly than its stroke count. */
 function getPartFeatures({ sequence }: Part): number[] {

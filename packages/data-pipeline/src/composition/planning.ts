@@ -1,10 +1,10 @@
 import type { BoundingBox } from '@inkgrid/core';
 
-import { type Part, rebasePart, type Split } from '../decomposition';
+import { OVERLAY_OPERATOR, type Part, rebasePart, type Split } from '../decomposition';
 import type { PlacedStroke } from '../glyphs/placedStroke';
 import { averageBoxes, createBoxTransform, transformStrokes } from './boxes';
 import type { ComponentIndex, ComponentInstance } from './componentIndex';
-import { getPartPosition, OVERLAY_OPERATOR, type Position } from './position';
+import { getPartPosition, type Position } from './position';
 
 /** A part of the target character, and the box that it should fill. */
 export interface Slot {
@@ -53,7 +53,7 @@ interface Plan {
   cost: number;
 }
 
-function selectCheapest(plans: (Plan | null)[]): Plan | null {
+function selectCheapestPlan(plans: (Plan | null)[]): Plan | null {
   return plans.reduce(
     (best, plan) => (plan !== null && plan.cost < (best?.cost ?? Infinity) ? plan : best),
     null,
@@ -107,8 +107,8 @@ function planSlot(index: ComponentIndex, slot: Slot, options: PlanOptions, depth
     .listTrustedSplits(slot.part)
     .filter((_, rank) => depth > 0 || options.splitRank === null || rank === options.splitRank)
     .filter((split) => wholePlan === null || isSeparable(split));
-  const splitPlan = selectCheapest(splits.map((split) => planSplit(index, slot, split, options, depth)));
-  return isSplitForced ? (splitPlan ?? wholePlan) : selectCheapest([wholePlan, splitPlan]);
+  const splitPlan = selectCheapestPlan(splits.map((split) => planSplit(index, slot, split, options, depth)));
+  return isSplitForced ? (splitPlan ?? wholePlan) : selectCheapestPlan([wholePlan, splitPlan]);
 }
 
 /** Divides `slot` until every part has an instance. Returns null when some part has none. */

@@ -1,3 +1,5 @@
+import { getAxis, OVERLAY_OPERATOR } from '../decomposition';
+
 /** Where a component stands in a character, which decides its form: 土 ends in 提 on the left. */
 export interface Position {
   /** The operator of the enclosing split; empty for a whole character. */
@@ -11,23 +13,12 @@ export interface Position {
 
 export const WHOLE_CHARACTER: Position = { operator: '', partIndex: 0, isLeft: false, isOverlaid: false };
 
-const ROW_OPERATORS = '⿰⿲';
-const COLUMN_OPERATORS = '⿱⿳';
-export const OVERLAY_OPERATOR = '⿻';
 const ENCLOSURE_CHANGE_COST = 0.6;
 const SIDE_CHANGE_COST = 0.45;
 const POSITION_CHANGE_COST = 0.15;
 
-export function isRowOperator(operator: string): boolean {
-  return operator !== '' && ROW_OPERATORS.includes(operator);
-}
-
-export function isColumnOperator(operator: string): boolean {
-  return operator !== '' && COLUMN_OPERATORS.includes(operator);
-}
-
 export function isEnclosure({ operator, partIndex }: Position): boolean {
-  return partIndex === 0 && operator !== '' && !isRowOperator(operator) && !isColumnOperator(operator);
+  return partIndex === 0 && operator !== '' && getAxis({ operator }) === undefined;
 }
 
 export function getPartPosition(
@@ -39,7 +30,7 @@ export function getPartPosition(
   return {
     operator,
     partIndex,
-    isLeft: parent.isLeft || (isRowOperator(operator) && partIndex < partCount - 1),
+    isLeft: parent.isLeft || (getAxis({ operator }) === 'horizontal' && partIndex < partCount - 1),
     isOverlaid: parent.isOverlaid || operator === OVERLAY_OPERATOR,
   };
 }

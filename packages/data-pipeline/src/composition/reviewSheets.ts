@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { renderContactSheet } from '../contactSheet';
 import { renderStrokes } from '../glyphs/renderStrokes';
+import { renderContactSheet } from './renderContactSheet';
 import { selectLowest } from './selectLowest';
 import type { Composition } from './validation';
 

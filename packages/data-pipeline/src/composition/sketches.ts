@@ -8,6 +8,7 @@ import {
   type StrokeKind,
 } from '@inkgrid/core';
 
+import { parsePoint } from '../glyphs/parsePoint';
 import type { PlacedStroke } from '../glyphs/placedStroke';
 import { readTableRows } from '../sourceGlyphs/tableFile';
 import {
@@ -40,10 +41,7 @@ export function parseSketch([component, ...strokeTexts]: readonly string[]): Ske
     const [kind, ...pointTexts] = strokeText.split(' ');
     if (!(kind in STROKE_KINDS))
       throw new Error(`the sketch of ${component} has the unknown stroke name ${kind}`);
-    const points = pointTexts.map((pointText): Point => {
-      const [x, y] = pointText.split(',').map(Number);
-      return [x * SKETCH_SCALE, y * SKETCH_SCALE];
-    });
+    const points = pointTexts.map(parsePoint).map(([x, y]): Point => [x * SKETCH_SCALE, y * SKETCH_SCALE]);
     return { kind: kind as StrokeKind, points };
   });
   return { component, strokes };

@@ -1,11 +1,12 @@
 import { BOX_SIZE, type Point } from '@inkgrid/core';
 
+import { getAxis } from '../decomposition';
 import type { PlacedStroke } from '../glyphs/placedStroke';
 import { createTransform } from '../glyphs/transform';
 import { getCenter, getStrokesBox, transformStrokes } from './boxes';
 import { countContacts } from './overlap';
 import type { PlacedComponent } from './planning';
-import { isColumnOperator, isEnclosure, isRowOperator } from './position';
+import { isEnclosure } from './position';
 
 /** Room between a median and the edge of the box for the outline around it. */
 const BOX_MARGIN = 30;
@@ -31,8 +32,8 @@ function shrinkComponent(component: PlacedComponent, glyphCenter: Point): Placed
   if (isEnclosure(position)) return component;
   const box = getStrokesBox(strokes);
   const [x, y] = getCenter(box);
-  const isRow = isRowOperator(position.operator);
-  const isColumn = isColumnOperator(position.operator);
+  const isRow = getAxis(position) === 'horizontal';
+  const isColumn = getAxis(position) === 'vertical';
   const anchor: Point = [
     isRow ? (x < glyphCenter[0] ? box.left : box.right) : x,
     isColumn ? (y < glyphCenter[1] ? box.top : box.bottom) : y,

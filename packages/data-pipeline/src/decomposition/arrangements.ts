@@ -1,3 +1,5 @@
+import { getAxis } from './operators';
+
 /** One way to divide a run of strokes between the first operand of an IDS and the rest. */
 export interface Arrangement {
   firstIndices: number[];
@@ -6,7 +8,6 @@ export interface Arrangement {
   orderCost: number;
 }
 
-const LINEAR_OPERATORS = '⿰⿱⿲⿳';
 /** The last stroke of these enclosures follows their contents: 国, 区. */
 const CLOSING_OPERATORS = '⿴⿷';
 /** The contents of these enclosures usually come first: 凶, 这. */
@@ -16,7 +17,7 @@ const UNUSUAL_LINEAR_ORDER_COST = 0.8;
 
 function getOrderCost(operator: string, firstIndices: number[], strokeCount: number): number {
   const isLeading = firstIndices.at(-1) === firstIndices.length - 1;
-  if (LINEAR_OPERATORS.includes(operator)) return isLeading ? 0 : UNUSUAL_LINEAR_ORDER_COST;
+  if (getAxis({ operator })) return isLeading ? 0 : UNUSUAL_LINEAR_ORDER_COST;
 
   const isTrailing = firstIndices[0] === strokeCount - firstIndices.length;
   const isClosing =

@@ -1,15 +1,7 @@
 import { type Arrangement, listArrangements } from './arrangements';
 import { type IdsExpression, type IdsTable, parseIds } from './ids';
+import { createWholePart, getComponentKey, type Part, rebasePart, selectDigits } from './part';
 import { calculateSequenceDistance, countUnpairedDigits } from './sequenceDistance';
-
-export interface Part {
-  /** A character, or the IDS of a component that has no code point. */
-  component: string;
-  /** The stroke classes of the component as it is written here. */
-  sequence: string;
-  /** Ascending indices into the sequence that was split. */
-  strokeIndices: number[];
-}
 
 export interface Split {
   operator: string;
@@ -37,15 +29,6 @@ const SIMPLE_STROKE_CLASSES: Record<string, string> = { H: '1', T: '1', S: '2', 
 const TURNING_CLASS = '5';
 const BINARY_EQUIVALENTS: Record<string, string> = { '⿲': '⿰', '⿳': '⿱' };
 
-export function selectDigits(sequence: string, indices: readonly number[]): string {
-  return indices.map((index) => sequence[index]).join('');
-}
-
-/** Re-expresses the `strokeIndices` of `part` through the indices of the component that contains it. */
-export function rebasePart(part: Part, parentIndices: readonly number[]): Part {
-  return { ...part, strokeIndices: part.strokeIndices.map((index) => parentIndices[index]) };
-}
-
 /** Assigns the strokes of a character to its components, by the standard's stroke class sequences. */
 export class Decomposer {
   private readonly splitCache = new Map<string, Split[]>();
@@ -60,12 +43,12 @@ export class Decomposer {
   partitionCharacter(character: string): ComponentTree {
     const sequence = this.sequences.get(character);
     if (sequence === undefined) throw new Error(`character ${character} has no standard sequence`);
-    return this.buildTree({ component: character, sequence, strokeIndices: [...sequence].map((_, i) => i) });
+    return this.buildTree(createWholePart(character, sequence));
   }
 
   /** One split for each IDS of `component` that can hold `sequence`, lowest cost first. */
   listSplits(component: string, sequence: string): readonly Split[] {
-    const cacheKey = `${component} ${sequence}`;
+    const cacheKey = getComponentKey({ component, sequence });
     let splits = this.splitCache.get(cacheKey);
     if (splits === undefined) {
       splits = this.listExpressions(component)

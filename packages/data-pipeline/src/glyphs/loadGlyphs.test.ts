@@ -2,7 +2,7 @@ import { BOX_SIZE } from '@inkgrid/core';
 import { describe, expect, it } from 'vitest';
 
 import { loadCharacterAnalyses } from '../analysis';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableCharacters, readTableRows } from '../sourceGlyphs/tableFile';
 import { loadGlyphs } from './loadGlyphs';
 
 const glyphs = loadGlyphs();
@@ -28,7 +28,7 @@ describe('loadGlyphs', () => {
   });
 
   it('has no glyph that was rejected in review', () => {
-    const rejectedCharacters = readTableRows('rejectedGlyphs.tsv').flatMap(([characters]) => [...characters]);
+    const rejectedCharacters = [...readTableCharacters('rejectedGlyphs.tsv')];
 
     expect(rejectedCharacters.filter((character) => glyphs.has(character))).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { getCentroid } from '@inkgrid/core';
 
+import { compareCodePoints } from '../collections';
 import type { SourceStroke } from '../sourceGlyphs';
 import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
 import type { PlacedStroke } from './placedStroke';
@@ -74,9 +75,7 @@ export function readTransformTable(sourceGlyphs: SourceGlyphs): Map<string, Plac
 }
 
 export function writeTransformTable(glyphs: ReadonlyMap<string, readonly PlacedStroke[]>): void {
-  const characters = [...glyphs.keys()].sort(
-    (first, second) => first.codePointAt(0)! - second.codePointAt(0)!,
-  );
+  const characters = [...glyphs.keys()].sort(compareCodePoints);
   for (const file of TABLE_FILES) {
     const rows = characters
       .filter(

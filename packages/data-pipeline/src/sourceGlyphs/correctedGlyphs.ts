@@ -1,30 +1,20 @@
-import type { Point } from '@inkgrid/core';
-
+import { parsePoint } from '../glyphs/parsePoint';
 import { listPackageCharacters, type PackageStroke, readPackageGlyph } from './packageGlyphs';
-import { readTableRows } from './tableFile';
+import { readTableCharacters, readTableRows } from './tableFile';
 
 const REVERSE_MEDIAN = 'reverse';
-
-function parseMedian(text: string): Point[] {
-  return text.split(' ').map((pair) => {
-    const [x, y] = pair.split(',').map(Number);
-    return [x, y];
-  });
-}
 
 function repairStroke(stroke: PackageStroke, median: string, outlinePath?: string): PackageStroke {
   return {
     ...stroke,
-    median: median === REVERSE_MEDIAN ? stroke.median.toReversed() : parseMedian(median),
+    median: median === REVERSE_MEDIAN ? stroke.median.toReversed() : median.split(' ').map(parsePoint),
     outlinePath: outlinePath ?? stroke.outlinePath,
   };
 }
 
 /** Reads hanzi-writer-data and applies the tables of exclusions, stroke repairs and stroke orders. */
 export function loadCorrectedGlyphs(): Map<string, PackageStroke[]> {
-  const excludedCharacters = new Set(
-    readTableRows('excludedGlyphs.tsv').flatMap(([characters]) => [...characters]),
-  );
+  const excludedCharacters = readTableCharacters('excludedGlyphs.tsv');
   const glyphs = new Map(
     listPackageCharacters()
       .filter((character) => !excludedCharacters.has(character))

@@ -1,9 +1,10 @@
 import { checkStroke, getCentroid, STROKE_KINDS } from '@inkgrid/core';
+import { createCheckInput } from '@inkgrid/core/testing';
 import { describe, expect, it } from 'vitest';
 
 import { getGb2312Characters } from '../dictionary';
+import { getClassSequence } from '../glyphs/classSequence';
 import { isInsideBox, isMedianAlongClass, isMedianInsideOutline } from '../verification/strokeRules';
-import { getClassSequence } from '../verification/testing/strokeFixtures';
 import { loadSourceGlyphs } from './loadSourceGlyphs';
 
 const glyphs = loadSourceGlyphs();
@@ -14,15 +15,9 @@ function getNames(character) {
 
 function checkInk(character, strokeNumber, points) {
   const medians = glyphs.get(character).map((stroke) => stroke.median);
-  return checkStroke({
-    medians,
-    strokeKinds: getNames(character),
-    strokeIndex: strokeNumber - 1,
-    points,
-    acceptedStrokes: medians.slice(0, strokeNumber - 1),
-    grid: 'mi',
-    placement: 'standard',
-  }).status;
+  const strokeKinds = getNames(character);
+  return checkStroke(createCheckInput({ medians, strokeKinds, strokeIndex: strokeNumber - 1, points }))
+    .status;
 }
 
 function getStrokeCentroid(character, strokeNumber) {

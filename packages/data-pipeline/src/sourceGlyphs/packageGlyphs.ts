@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import type { Point, Stroke } from '@inkgrid/core';
+import { compareCodePoints } from '../collections';
 
 /** A stroke without its name. `packageIndex` is its zero-based index in hanzi-writer-data. */
 export type PackageStroke = Omit<Stroke, 'kind'> & { packageIndex: number };
@@ -36,7 +37,7 @@ export function listPackageCharacters(): string[] {
   return readdirSync(packageDirectory)
     .filter((fileName) => GLYPH_FILE_NAME.test(fileName))
     .map((fileName) => path.basename(fileName, '.json'))
-    .sort((first, second) => first.codePointAt(0)! - second.codePointAt(0)!);
+    .sort(compareCodePoints);
 }
 
 /** Reads a glyph in the package's stroke order, converted to the 1024 box with y down. */

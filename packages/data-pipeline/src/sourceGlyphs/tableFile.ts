@@ -14,6 +14,11 @@ export function readTableRows(fileName: string): TableRow[] {
     .map((line) => line.split('\t'));
 }
 
+/** Every character in the first column of a table. */
+export function readTableCharacters(fileName: string): Set<string> {
+  return new Set(readTableRows(fileName).flatMap(([characters]) => [...characters]));
+}
+
 export function writeTableRows(fileName: string, comment: string, rows: readonly TableRow[]): void {
   const lines = [`# ${comment}`, ...rows.map((row) => row.join('\t'))];
   writeFileSync(getTableUrl(fileName), `${lines.join('\n')}\n`);

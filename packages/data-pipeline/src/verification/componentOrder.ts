@@ -1,6 +1,7 @@
 import { getBoundingBox, getDistance, type Point, resamplePolyline } from '@inkgrid/core';
 
-import type { ComponentTree } from '../decomposition';
+import { indexItems } from '../collections';
+import { type ComponentTree, getComponentKey } from '../decomposition';
 
 export interface PartitionedGlyph {
   tree: ComponentTree;
@@ -46,16 +47,16 @@ function listNodes(tree: ComponentTree): ComponentTree[] {
 }
 
 function groupInstances(glyphs: readonly PartitionedGlyph[]): Instance[][] {
-  const groups = new Map<string, Instance[]>();
-  for (const { tree, medians } of glyphs) {
-    for (const node of listNodes(tree).filter(({ sequence }) => sequence.length > 1)) {
-      const key = `${node.component} ${node.sequence}`;
-      const shapes = normalizeMedians(node.strokeIndices.map((index) => medians[index]));
-      if (!groups.has(key)) groups.set(key, []);
-      groups.get(key)!.push({ character: tree.component, node, shapes });
-    }
-  }
-  return [...groups.values()];
+  const instances = glyphs.flatMap(({ tree, medians }) =>
+    listNodes(tree)
+      .filter(({ sequence }) => sequence.length > 1)
+      .map((node) => ({
+        character: tree.component,
+        node,
+        shapes: normalizeMedians(node.strokeIndices.map((index) => medians[index])),
+      })),
+  );
+  return [...indexItems(instances, ({ node }) => [getComponentKey(node)]).values()];
 }
 
 /** The coordinate-wise statistical median, which a minority of misordered instances cannot move. */

@@ -36,10 +36,10 @@ describe('findGlyphFaults', () => {
   });
 
   it('reports a median that leaves its outline between two vertices', () => {
-    const [fold] = createStrokes('乙', '横折弯钩');
-    const median = [fold.median[0], fold.median.at(-1)];
+    const [turningStroke] = createStrokes('乙', '横折弯钩');
+    const median = [turningStroke.median[0], turningStroke.median.at(-1)];
 
-    expect(findGlyphFaults([{ ...fold, median }], '5')).toContainEqual({
+    expect(findGlyphFaults([{ ...turningStroke, median }], '5')).toContainEqual({
       rule: 'medianOutsideOutline',
       strokeIndex: 0,
     });

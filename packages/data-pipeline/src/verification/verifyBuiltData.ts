@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { CharacterLibrary, Glyph } from '@inkgrid/core';
 
 import { Decomposer, readIdsTable } from '../decomposition';
 import { getGb2312Characters } from '../dictionary';
+import { readStandardCharacters } from '../reference/standardCharacters';
 import { readStrokeOrder } from '../reference/strokeOrder';
+import { loadLibraryGlyphs } from './loadLibraryGlyphs';
 import { verifyGlyphs } from './verifyGlyphs';
 
 export interface VerificationReport {
@@ -14,22 +13,6 @@ export interface VerificationReport {
 }
 
 const MIN_GLYPH_COUNT = 20_001;
-
-/** The 8,105 characters of 通用规范汉字表. */
-function readStandardCharacters(referenceDirectory: string): string[] {
-  const text = readFileSync(path.join(referenceDirectory, 'curriculum', 'characters.json'), 'utf8');
-  const { standardLevel1, standardLevel2, standardLevel3 } = JSON.parse(text) as Record<string, string>;
-  return [...standardLevel1, ...standardLevel2, ...standardLevel3];
-}
-
-async function loadLibraryGlyphs(library: CharacterLibrary): Promise<Map<string, Glyph>> {
-  const glyphs = new Map<string, Glyph>();
-  for (const code of await library.loadCharacterCodes()) {
-    const character = await library.loadCharacter(code);
-    if (character?.glyph) glyphs.set(code, character.glyph);
-  }
-  return glyphs;
-}
 
 function describeCoverage(
   listName: string,

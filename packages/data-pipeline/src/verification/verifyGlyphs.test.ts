@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { Decomposer, parseIdsTable } from '../decomposition';
-import { createStrokes, getClassSequence } from './testing/strokeFixtures';
+import { getClassSequence } from '../glyphs/classSequence';
+import { createStrokes } from './testing/strokeFixtures';
 import { verifyGlyphs } from './verifyGlyphs';
 
 const NAMES = {

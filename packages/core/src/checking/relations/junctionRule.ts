@@ -1,4 +1,11 @@
-import { BOX_SIZE, findCrossing, getDistance, getDistanceToPolyline, type Point } from '../../geometry';
+import {
+  BOX_SIZE,
+  findCrossing,
+  getDistance,
+  getDistanceToPolyline,
+  type Point,
+  type Polyline,
+} from '../../geometry';
 import type { CheckInput } from '../checkInput';
 import type { Comparison } from '../comparison';
 import { MAX_ENDPOINT_DISTANCE } from '../positionRules';
@@ -17,8 +24,6 @@ const MIN_CLEAR_DISTANCE = 0.12 * BOX_SIZE;
 const MIN_KEPT_FRACTION = 0.4;
 /** A junction this near an end of the other stroke is a corner, where overhang is a matter of style. */
 const MIN_JUNCTION_INSET = 0.1 * BOX_SIZE;
-
-type Polyline = readonly Point[];
 
 /** One end of the ink and of the model; each polyline starts at that end. */
 interface StrokeEnd {

@@ -1,4 +1,4 @@
-import { BOX_SIZE, getDistanceToPolyline, type Point } from '../../geometry';
+import { BOX_SIZE, getDistanceToPolyline, type Polyline } from '../../geometry';
 import type { CheckInput } from '../checkInput';
 import type { Comparison } from '../comparison';
 import { isBrushEntry } from '../modelStroke';
@@ -19,8 +19,6 @@ const MIN_CLOSURE_ERROR = 0.15;
 const MIN_COMPONENT_CLOSURE_ERROR = 0.35;
 /** The strokes of the opening and its side. */
 const FORM_STROKE_COUNT = 3;
-
-type Polyline = readonly Point[];
 
 /** Whether `upper` and `lower` join on the right to form コ, whose open left side `side` runs down. */
 function formsOpening([upper, lower]: readonly Polyline[], side: Polyline): boolean {

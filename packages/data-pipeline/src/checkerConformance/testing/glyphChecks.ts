@@ -1,5 +1,6 @@
 import { checkStroke, type CheckInput, type Point, type Stroke } from '@inkgrid/core';
 
+import { createCheckInput } from '@inkgrid/core/testing';
 import { openBuiltLibrary } from '../../assets/builtAssets';
 
 export const library = openBuiltLibrary();
@@ -14,21 +15,11 @@ export async function loadMedians(code: string) {
   return (await loadStrokes(code)).map((stroke) => stroke.median);
 }
 
-/** Checks on mi with standard placement, after exact earlier strokes, unless `fields` differ. */
 export function checkInk(
   medians: CheckInput['medians'],
   strokeIndex: number,
   points: readonly Point[],
   fields: Partial<CheckInput> = {},
 ) {
-  const acceptedStrokes = medians.slice(0, strokeIndex);
-  return checkStroke({
-    medians,
-    strokeIndex,
-    points,
-    acceptedStrokes,
-    grid: 'mi',
-    placement: 'standard',
-    ...fields,
-  });
+  return checkStroke(createCheckInput({ medians, strokeIndex, points, ...fields }));
 }

@@ -21,7 +21,7 @@ function removeBrushwork({ kind, median }: Stroke) {
 }
 
 /** The stroke as a teacher writes it: no brush entry or flourish, and a hook exactly where its name has one. */
-export function drawAsTaught(stroke: Stroke): Point[] {
+export function drawTaughtStroke(stroke: Stroke): Point[] {
   const points = removeBrushwork(stroke);
   const { x, y } = getLastEdge(points);
   const [endX, endY] = points[points.length - 1];

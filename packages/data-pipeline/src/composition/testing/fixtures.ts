@@ -1,6 +1,7 @@
-import { getDistance, resamplePolyline, STROKE_KINDS } from '@inkgrid/core';
+import { getDistance, resamplePolyline } from '@inkgrid/core';
 
 import { Decomposer, parseIdsTable } from '../../decomposition';
+import { getClassSequence } from '../../glyphs/classSequence';
 import { placeSourceGlyph } from '../../glyphs/placedStroke';
 import { loadSourceGlyphs } from '../../sourceGlyphs';
 import { getPlacedMedian } from '../boxes';
@@ -27,12 +28,8 @@ const IDS_LINES = [
 ];
 const COMPONENT_SEQUENCES = { 辶: '454' };
 
-function getSequence(strokes) {
-  return strokes.map(({ kind }) => STROKE_KINDS[kind].strokeClass).join('');
-}
-
 const sequences = new Map([
-  ...[...sourceGlyphs].map(([character, strokes]) => [character, getSequence(strokes)]),
+  ...[...sourceGlyphs].map(([character, strokes]) => [character, getClassSequence(strokes)]),
   ...Object.entries(COMPONENT_SEQUENCES),
 ]);
 

@@ -1,4 +1,4 @@
-import { STROKE_KINDS, type Stroke } from '@inkgrid/core';
+import type { Stroke } from '@inkgrid/core';
 
 import { readPackageGlyph } from '../../sourceGlyphs/packageGlyphs';
 
@@ -6,8 +6,4 @@ import { readPackageGlyph } from '../../sourceGlyphs/packageGlyphs';
 export function createStrokes(character: string, names: string): Stroke[] {
   const kinds = names.split(' ') as Stroke['kind'][];
   return readPackageGlyph(character).map((stroke, index) => ({ ...stroke, kind: kinds[index] }));
-}
-
-export function getClassSequence(strokes: readonly Stroke[]): string {
-  return strokes.map(({ kind }) => STROKE_KINDS[kind].strokeClass).join('');
 }

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openBuiltLibrary } from '@inkgrid/data-pipeline';
-import { createSheetFont } from '../../pdf';
-import { loadSheetLayout, loadSheetWords } from '..';
+import { loadSheetLayout, loadSheetWords } from '@inkgrid/core';
+import { createSheetFont } from '@inkgrid/core/pdf';
+import { openBuiltLibrary } from '../../assets/builtAssets';
 
 export const library = openBuiltLibrary();
 const font = createSheetFont(

@@ -1,5 +1,5 @@
+import { loadSheetCharacters, loadSheetWords } from '@inkgrid/core';
 import { describe, expect, it } from 'vitest';
-import { loadSheetCharacters, loadSheetWords } from '.';
 import { library } from './testing/layOutSheet';
 
 describe('loadSheetWords', () => {

@@ -1,1 +1,0 @@
-export { type ContactSheetCell, renderContactSheet } from './renderContactSheet';
