@@ -1,5 +1,5 @@
 import type { CharacterAnalysis, Component, Structure } from '@inkgrid/core';
-import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, writeTableRows } from '../tableFile';
 import { formatStrokeRanges, parseStrokeRanges } from './strokeRanges';
 
 const TABLE = 'analysis/characters.tsv';

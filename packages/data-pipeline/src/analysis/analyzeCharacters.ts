@@ -7,7 +7,7 @@ import { compareCodePoints } from '../collections';
 import { readIdsTable } from '../decomposition';
 import { readStandardCharacters } from '../reference/standardCharacters';
 import { readStrokeOrder } from '../reference/strokeOrder';
-import { readTableCharacters, readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableCharacters, readTableRows } from '../tableFile';
 import { CharacterAnalyzer } from './characterAnalyzer';
 import { readComponentForms } from './componentForms';
 import { readMainForms } from './radicalTable';

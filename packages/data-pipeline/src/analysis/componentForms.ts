@@ -1,5 +1,5 @@
 import type { Part } from '../decomposition';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 
 /** The unified ideographs of the basic plane, and the four radical forms that system fonts also have. */
 const DISPLAYABLE_PATTERN = /^[\u3400-\u4db5\u4e00-\u9fbb⺮⺌⺈⻊]$/u;

@@ -1,11 +1,7 @@
 import type { Radical } from '@inkgrid/core';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, splitCell } from '../tableFile';
 
 const TABLE = 'analysis/radicals.tsv';
-
-function splitCell(cell = ''): string[] {
-  return cell.split(' ').filter(Boolean);
-}
 
 /**
  * The 201 radicals in picker order. A major attached form whose stroke count differs from its main form's

@@ -3,7 +3,7 @@ import { Decomposer, readIdsTable } from '../decomposition';
 import { readStrokeOrder } from '../reference/strokeOrder';
 import { loadCorrectedGlyphs } from '../sourceGlyphs/correctedGlyphs';
 import { STROKE_NAMES_TABLE } from '../sourceGlyphs/loadSourceGlyphs';
-import { writeTableRows } from '../sourceGlyphs/tableFile';
+import { writeTableRows } from '../tableFile';
 import { readComponentNames } from '../strokeNames/componentNames';
 import { nameStrokes } from '../strokeNames/nameStrokes';
 

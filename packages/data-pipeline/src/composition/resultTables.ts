@@ -1,6 +1,6 @@
 import { compareCodePoints } from '../collections';
 import { writeTransformTable } from '../glyphs/transformTable';
-import { readTableCharacters, writeTableRows } from '../sourceGlyphs/tableFile';
+import { readTableCharacters, writeTableRows } from '../tableFile';
 import type { CompositionResult } from './composeGlyph';
 import type { Composition } from './validation';
 

@@ -10,7 +10,7 @@ import {
 
 import { parsePoint } from '../glyphs/parsePoint';
 import type { PlacedStroke } from '../glyphs/placedStroke';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 import {
   calculateResizeCost,
   createBoxTransform,

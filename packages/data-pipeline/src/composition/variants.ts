@@ -1,5 +1,5 @@
 import type { IdsTable } from '../decomposition';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 
 /** Maps a component of the IDS table to the other forms that it stands for, such as 爲 to 為. */
 export type ComponentVariants = ReadonlyMap<string, readonly string[]>;

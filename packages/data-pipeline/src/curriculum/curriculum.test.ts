@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getGb2312Characters, loadDictionary } from '../dictionary';
 import { loadGlyphs } from '../glyphs/loadGlyphs';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 import { loadLevelLists, loadVolumes } from '.';
 import { formatWord, parseWord } from './wordCells';
 

@@ -1,8 +1,7 @@
 import type { LevelId } from '@inkgrid/core';
 
 import { indexItems } from '../collections';
-import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
-import { splitCell } from './wordCells';
+import { readTableRows, splitCell, writeTableRows } from '../tableFile';
 
 const CHARACTER_TABLE = 'levelCharacters.tsv';
 const WORD_TABLE = 'hskWords.tsv';

@@ -1,8 +1,8 @@
 import type { Lesson, ListItem, SchoolSystem, Term, Volume, VolumeId, Word } from '@inkgrid/core';
 import { GRADE_COUNTS } from '@inkgrid/core';
 
-import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
-import { formatWord, parseWord, splitCell } from './wordCells';
+import { readTableRows, splitCell, writeTableRows } from '../tableFile';
+import { formatWord, parseWord } from './wordCells';
 
 const TERMS: readonly Term[] = [1, 2];
 const CORRECTIONS_TABLE = 'textbooks/corrections.tsv';

@@ -1,14 +1,9 @@
 import type { Word } from '@inkgrid/core';
 
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, splitCell } from '../tableFile';
 
 const WORD_ENTRY = /^(\p{Script=Han}+)(\P{Script=Han}+)$/u;
 const SYLLABLE_SEPARATOR = '-';
-
-/** The space-separated entries of a table cell. */
-export function splitCell(cell: string): string[] {
-  return cell.split(' ').filter((entry) => entry !== '');
-}
 
 /** Formats a word as a table entry, such as `妈妈mā-ma`. */
 export function formatWord({ text, pinyin }: Word): string {

@@ -1,5 +1,4 @@
-import { splitCell } from '../curriculum/wordCells';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, splitCell } from '../tableFile';
 import { computeOnce } from '../collections';
 
 function createTermPattern(terms: string): RegExp {

@@ -1,5 +1,4 @@
-import { splitCell } from '../curriculum/wordCells';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, splitCell } from '../tableFile';
 
 export function loadEnglishAnswers(): Map<string, string[]> {
   return new Map(

@@ -2,7 +2,7 @@ import type { Word } from '@inkgrid/core';
 
 import { computeOnce, sortByScore } from '../collections';
 import { parseWords } from '../curriculum/wordCells';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 import { convertToWord, findWordsWithCharacter, isModernWord } from './lexicon';
 import { findWordWithReading } from './readings';
 import { calculateDifficulty } from './wordDifficulty';

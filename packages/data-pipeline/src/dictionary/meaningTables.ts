@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { PIPELINE_DIRECTORY } from '../paths';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 import { computeOnce, indexItems } from '../collections';
 
 /** Meanings by reading. A meaning that is not split by reading has the key `ANY_READING`. */

@@ -2,8 +2,7 @@ import { convertToToneMark, parseReading, type Word } from '@inkgrid/core';
 import { polyphonic } from 'pinyin-pro';
 
 import { readVolumes } from '../curriculum/textbookTables';
-import { splitCell } from '../curriculum/wordCells';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, splitCell } from '../tableFile';
 import { findCharacterEntries } from './cedict';
 import { computeOnce, indexItems } from '../collections';
 import { getWordFrequency } from './frequencies';

@@ -2,7 +2,7 @@ import { BOX_SIZE } from '@inkgrid/core';
 import { describe, expect, it } from 'vitest';
 
 import { loadCharacterAnalyses } from '../analysis';
-import { readTableCharacters, readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableCharacters, readTableRows } from '../tableFile';
 import { loadGlyphs } from './loadGlyphs';
 
 const glyphs = loadGlyphs();

@@ -2,7 +2,7 @@ import { getCentroid } from '@inkgrid/core';
 
 import { compareCodePoints } from '../collections';
 import type { SourceStroke } from '../sourceGlyphs';
-import { readTableRows, writeTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows, writeTableRows } from '../tableFile';
 import type { PlacedStroke } from './placedStroke';
 import { createTransform, transformPoint } from './transform';
 

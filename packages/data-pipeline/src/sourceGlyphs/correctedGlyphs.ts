@@ -1,6 +1,6 @@
 import { parsePoint } from '../glyphs/parsePoint';
 import { listPackageCharacters, type PackageStroke, readPackageGlyph } from './packageGlyphs';
-import { readTableCharacters, readTableRows } from './tableFile';
+import { readTableCharacters, readTableRows } from '../tableFile';
 
 const REVERSE_MEDIAN = 'reverse';
 

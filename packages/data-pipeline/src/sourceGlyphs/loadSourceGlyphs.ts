@@ -1,7 +1,7 @@
 import type { Stroke, StrokeKind } from '@inkgrid/core';
 
 import { loadCorrectedGlyphs } from './correctedGlyphs';
-import { readTableRows } from './tableFile';
+import { readTableRows } from '../tableFile';
 
 /** `packageIndex` is the stroke's zero-based index in hanzi-writer-data, which no reordering changes. */
 export type SourceStroke = Stroke & { packageIndex: number };

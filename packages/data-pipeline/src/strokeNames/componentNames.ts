@@ -1,7 +1,7 @@
 import { STROKE_KINDS, type StrokeKind } from '@inkgrid/core';
 
 import type { ComponentTree } from '../decomposition';
-import { readTableRows } from '../sourceGlyphs/tableFile';
+import { readTableRows } from '../tableFile';
 
 /** Maps a component followed by a one-based stroke number, such as 心2, to the name of that stroke. */
 export type ComponentNames = ReadonlyMap<string, StrokeKind>;

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 type TableRow = readonly string[];
 
 function getTableUrl(fileName: string): URL {
-  return new URL(`../../tables/${fileName}`, import.meta.url);
+  return new URL(`../tables/${fileName}`, import.meta.url);
 }
 
 /** Reads the rows of a tab-separated file in `tables/`, skipping `#` comment lines. */
@@ -22,4 +22,9 @@ export function readTableCharacters(fileName: string): Set<string> {
 export function writeTableRows(fileName: string, comment: string, rows: readonly TableRow[]): void {
   const lines = [`# ${comment}`, ...rows.map((row) => row.join('\t'))];
   writeFileSync(getTableUrl(fileName), `${lines.join('\n')}\n`);
+}
+
+/** The space-separated entries of a cell. A row's trailing empty cells are undefined. */
+export function splitCell(cell = ''): string[] {
+  return cell.split(' ').filter((entry) => entry !== '');
 }
