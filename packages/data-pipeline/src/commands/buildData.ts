@@ -1,5 +1,4 @@
 import { isAssetDirectoryCurrent, writeAssetDirectory } from '../assets/assetDirectory';
-import { encodeAssets } from '../assets/encodeAssets';
 import { hashBuildInputs } from '../assets/hashBuildInputs';
 import { ASSET_DIRECTORY } from '../paths';
 
@@ -9,6 +8,7 @@ if (!isAssetDirectoryCurrent(ASSET_DIRECTORY, inputHash)) {
   console.log('Building character data…');
   // Imported on demand: loading the dictionary packages takes seconds.
   const { loadAssetSources } = await import('../assets/loadAssetSources');
+  const { encodeAssets } = await import('../assets/encodeAssets');
   const sources = loadAssetSources();
   writeAssetDirectory(ASSET_DIRECTORY, encodeAssets(sources), inputHash);
   const glyphCount = sources.characters.filter(({ glyph }) => glyph).length;
