@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { findRareCode } from '../../apps/mobile/dev/testing/findCharacter';
 import { commonStrings } from '../../apps/mobile/src/locales/common';
 import { characterStrings } from '../../apps/mobile/src/locales/character';
 import { discardStrings } from '../../apps/mobile/src/locales/discard';
@@ -50,7 +51,10 @@ test('sheet builder and preview', async ({ app }) => {
 
   await app.enterText(strings.textLabels.tracing, `${SIXTY_CHARACTERS}菜重芥姜`);
   await app.capture('sheet-builder-over-limit');
-  await app.enterText(strings.textLabels.tracing, '1. 银行 bank, 长大 龘');
+  await app.enterText(
+    strings.textLabels.tracing,
+    `1. 银行 bank, 长大 ${await findRareCode(({ glyph }) => glyph === null)}`,
+  );
   await app.capture('sheet-builder-notices');
   await app.press(strings.leftHanded);
   await app.capture('sheet-builder-options');
@@ -81,7 +85,7 @@ test('sheet builder and preview', async ({ app }) => {
   await app.press(new RegExp(`^${strings.rename}: `));
   await app.capture('saved-sheets-rename');
   await app.press(common.cancel);
-  for (let sheetIndex = 0; sheetIndex < 2; sheetIndex++) {
+  for (let sheetIndex = 0; sheetIndex < 3; sheetIndex++) {
     await app.press(new RegExp(`^${common.delete}: `));
     await app.press(common.delete);
   }

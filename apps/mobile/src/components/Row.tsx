@@ -23,9 +23,10 @@ interface Props {
 export function Row({ title, subtitle, value, icon, leading, trailing, ...props }: Props): ReactNode {
   const { onPress, isDestructive } = props;
   // Beside the title, a value would squeeze it until its words break.
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, textScale } = useWindowLayout();
+  const isValueBelow = isNarrow && (subtitle === undefined || textScale > 1);
   const valueText = value !== undefined && (
-    <Text preset="caption" color="secondaryText" style={!isNarrow && styles.value}>
+    <Text preset="caption" color="secondaryText" style={!isValueBelow && styles.value}>
       {value}
     </Text>
   );
@@ -40,9 +41,9 @@ export function Row({ title, subtitle, value, icon, leading, trailing, ...props 
             {subtitle}
           </Text>
         )}
-        {isNarrow && valueText}
+        {isValueBelow && valueText}
       </View>
-      {!isNarrow && valueText}
+      {!isValueBelow && valueText}
       {trailing ?? (onPress && !isDestructive && <Chevron />)}
     </>
   );

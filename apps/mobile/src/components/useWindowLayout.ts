@@ -13,7 +13,7 @@ export interface WindowLayout {
   isNarrow: boolean;
   /** The factor by which text is enlarged, from 1. */
   textScale: number;
-  /** Multiplies the size of a list's character tiles, which are larger on a tablet. */
+  /** Multiplies the size of a list's character tiles, which are larger on an upright tablet. */
   tileScale: number;
   /** The width inside a screen's insets, for content that is centred at the list width. */
   contentWidth: number;
@@ -27,7 +27,7 @@ export function useWindowLayout(): WindowLayout {
     isShort: height < SHORT_WINDOW_HEIGHT,
     isNarrow: width / fontScale < NARROW_WINDOW_WIDTH,
     textScale: Math.min(Math.max(1, fontScale), MAX_FONT_SCALE),
-    tileScale: width >= sizes.tabletWidth ? TABLET_TILE_SCALE : 1,
+    tileScale: width >= sizes.tabletWidth && height > width ? TABLET_TILE_SCALE : 1,
     contentWidth: Math.min(width, sizes.listWidth) - 2 * spacing.inset,
   };
 }

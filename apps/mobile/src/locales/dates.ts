@@ -3,7 +3,7 @@ import { defineStrings } from './stringTable';
 
 const ZH_WEEKDAYS = '日一二三四五六';
 const EN_WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const EN_MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+export const EN_MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** Formats local days. Hermes has only part of `Intl`, and it varies with the phone. */
 export const dateStrings = defineStrings({

@@ -1,3 +1,4 @@
+import { EN_MONTHS } from './dates';
 import { defineStrings, formatCount } from './stringTable';
 
 export const wordListStrings = defineStrings({
@@ -64,7 +65,7 @@ export const wordListStrings = defineStrings({
     noWordsFound: 'No words found. Enter Chinese words, with spaces or punctuation between them.',
     readingFailed: 'The pinyin could not be read. Please try again.',
     nameLabel: 'Name',
-    defaultName: (month, day) => `Dictation ${day}/${month}`,
+    defaultName: (month, day) => `Dictation, ${day} ${EN_MONTHS[month - 1]}`,
     nameEmpty: 'Give the list a name.',
     nameTooLong: (limit) => `A name has at most ${limit} characters.`,
     wordsTitle: (count) => `${formatCount(count, 'word')} · tap to remove`,

@@ -11,6 +11,9 @@ import { colors, spacing } from '../../theme/tokens';
 import { useSpeech } from '../speech/useSpeech';
 import { LevelTags } from './LevelTags';
 
+/** A longer value is set smaller, to fit beside its name. */
+const MAX_BODY_VALUE_LENGTH = 6;
+
 /** A voice gives a lone polyphone its commonest reading, so another reading is spoken in a word. */
 function getSpokenText(character: Character, item: ListItem): string {
   const { code, pinyin, words } = character;
@@ -25,7 +28,7 @@ function Fact({ name, value }: { name: string; value: string }): ReactNode {
       <Text preset="caption" color="secondaryText">
         {name}
       </Text>
-      <Text>{value}</Text>
+      <Text preset={value.length > MAX_BODY_VALUE_LENGTH ? 'small' : 'body'}>{value}</Text>
     </View>
   );
 }

@@ -9,11 +9,11 @@ import { TileGrid } from '../../components/TileGrid';
 import { Touchable } from '../../components/Touchable';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { characterStrings } from '../../locales/character';
-import { useStrings } from '../../locales/stringTable';
+import { useLanguage, useStrings } from '../../locales/stringTable';
 import { colors, spacing } from '../../theme/tokens';
 import type { Demonstration } from './Demonstration';
 
-const MIN_TILE_SIZE = 58;
+const MIN_TILE_SIZES = { zh: 58, en: 72 };
 
 interface StepProps {
   strokes: readonly Stroke[];
@@ -49,11 +49,11 @@ const StrokeStep = memo(function StrokeStep(props: StepProps): ReactNode {
 
 export function StrokeStrip({ demonstration }: { demonstration: Demonstration }): ReactNode {
   const { strokes, activeIndex, showStroke } = demonstration;
-  // A tile stays as wide as the longest word of a stroke's name.
-  const { textScale } = useWindowLayout();
+  // A tile stays as wide as its number and the longest word of a stroke's name.
+  const minTileSize = MIN_TILE_SIZES[useLanguage()] * useWindowLayout().textScale;
   return (
     <Card>
-      <TileGrid minTileSize={MIN_TILE_SIZE * textScale}>
+      <TileGrid minTileSize={minTileSize}>
         {(tileSize) =>
           strokes.map((_, index) => (
             <StrokeStep

@@ -13,7 +13,7 @@ export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
   const wordItems = words.map(listWordItems);
   const items = wordItems.flat();
   return (
-    <View style={styles.words}>
+    <View style={[styles.words, { columnGap: spacing.inset * tileScale }]}>
       {wordItems.map((word, wordIndex) => (
         <View key={wordIndex} style={styles.word}>
           {word.map((item, index) => (
@@ -31,6 +31,6 @@ export function WordCells({ words }: { words: readonly Word[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.inset, rowGap: spacing.small },
+  words: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
   word: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
 });
