@@ -10,7 +10,7 @@ test('a parent checks a stroke order, then sees what the child misses most', asy
 
   await app.press('进步');
   await app.press(/^短,/);
-  await app.press(/分, 今天 · 测验/);
+  await app.press(/分, .+ · 测验/);
 
   await expect(app.getControl('回放我写的')).toBeVisible();
   await expect(app.getControl(/^第 2 笔，.+不对/)).toBeVisible();
