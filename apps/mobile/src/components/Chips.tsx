@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../theme/tokens';
 import { joinStyles } from './joinStyles';
 import type { SelectionProps } from './option';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props<Value> extends SelectionProps<Value> {
   /** Keeps the chips on one line that scrolls sideways, instead of wrapping them. */
@@ -13,32 +13,18 @@ interface Props<Value> extends SelectionProps<Value> {
   isStretched?: boolean;
 }
 
-export function Chips<Value>({ label, options, value, onChange, ...layout }: Props<Value>): ReactNode {
-  const { isScrollable, isStretched } = layout;
+export function Chips<Value>({ isScrollable, isStretched, ...selection }: Props<Value>): ReactNode {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...selection}
       style={joinStyles(styles, 'group', { wrapped: !isScrollable })}
-    >
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
-            style={joinStyles(styles, 'chip', { selected, stretched: isStretched })}
-          >
-            <Text preset={selected ? 'captionStrong' : 'caption'} color={selected ? 'primary' : 'text'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+      getOptionStyle={(selected) => joinStyles(styles, 'chip', { selected, stretched: isStretched })}
+      renderOption={(option, selected) => (
+        <Text preset={selected ? 'captionStrong' : 'caption'} color={selected ? 'primary' : 'text'}>
+          {option.label}
+        </Text>
+      )}
+    />
   );
   if (!isScrollable) return group;
   return (

@@ -3,42 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows } from '../theme/tokens';
 import { joinStyles } from './joinStyles';
 import type { SelectionProps } from './option';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SelectionProps<Value>): ReactNode {
+export function SegmentedControl<Value>(selection: SelectionProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
+    <RadioGroup
+      {...selection}
+      style={styles.track}
+      getOptionStyle={() => styles.segment}
+      renderOption={(option, selected) => (
+        <View style={joinStyles(styles, 'thumb', { selected })}>
+          <Text
+            preset={selected ? 'captionStrong' : 'caption'}
+            color={selected ? 'primary' : 'secondaryText'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
-            <View style={joinStyles(styles, 'thumb', { selected })}>
-              <Text
-                preset={selected ? 'captionStrong' : 'caption'}
-                color={selected ? 'primary' : 'secondaryText'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {option.shortLabel ?? option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {option.shortLabel ?? option.label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 
