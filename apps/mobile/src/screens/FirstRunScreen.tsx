@@ -28,7 +28,7 @@ export function FirstRunScreen(): ReactNode {
     return <UnreadableProfiles onCreateProfile={() => setIsFormRequested(true)} />;
   }
   return (
-    <Screen footer={<Button label={strings.start} onPress={form.submit} />}>
+    <Screen footer={<Button label={strings.start} onPress={form.submitFields} />}>
       <ScrollColumn style={styles.content}>
         {problem ? <StorageProblemCard problem={problem} /> : <Welcome />}
         <ProfileForm form={form} />

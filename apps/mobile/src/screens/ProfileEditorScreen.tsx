@@ -41,7 +41,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactNode {
   return (
     <Screen
       title={profile ? strings.editTitle : strings.add}
-      footer={<Button label={profile ? common.save : strings.create} onPress={form.submit} />}
+      footer={<Button label={profile ? common.save : strings.create} onPress={form.submitFields} />}
     >
       <ScrollColumn>
         <ProfileForm form={form} />

@@ -1,5 +1,5 @@
 export { annotateWords, getWordKey, removeRepeatedWords, SPOKEN_READINGS } from './annotateWords';
-export { MAX_MESSAGE_LENGTH, MAX_WORD_COUNT, type ParsedWordList, parseWordList } from './parseWordList';
+export { MAX_WORD_COUNT, type ParsedWordList, parseWordList } from './parseWordList';
 export { chooseTestItems } from './chooseTestItems';
 export { loadPrompt, type Prompt } from './loadPrompt';
 export {

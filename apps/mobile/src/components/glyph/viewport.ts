@@ -3,12 +3,12 @@ import type { Viewport } from './GlyphBox';
 
 export const MAX_ZOOM = 8;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
 function keepInsideBox({ left, top, side }: Viewport): Viewport {
-  return { left: clamp(left, 0, BOX_SIZE - side), top: clamp(top, 0, BOX_SIZE - side), side };
+  return { left: clampValue(left, 0, BOX_SIZE - side), top: clampValue(top, 0, BOX_SIZE - side), side };
 }
 
 export function getZoom(viewport: Viewport): number {
@@ -17,7 +17,7 @@ export function getZoom(viewport: Viewport): number {
 
 /** Magnifies by `factor`, holding `focus` (in fractions of the view) still. */
 export function zoomViewport(viewport: Viewport, factor: number, focus: Point): Viewport {
-  const side = clamp(viewport.side / factor, BOX_SIZE / MAX_ZOOM, BOX_SIZE);
+  const side = clampValue(viewport.side / factor, BOX_SIZE / MAX_ZOOM, BOX_SIZE);
   const shrinkage = viewport.side - side;
   return keepInsideBox({
     left: viewport.left + shrinkage * focus[0],

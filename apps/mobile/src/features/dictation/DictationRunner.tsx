@@ -51,7 +51,7 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
       return nextOutcomes;
     }
 
-    function advance(currentOutcomes: Outcomes): void {
+    function advanceQuestion(currentOutcomes: Outcomes): void {
       if (isLast) onFinish(currentOutcomes);
       else setDueIndex(questionIndex + 1);
     }
@@ -63,7 +63,7 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
           icon={PencilOff}
           title={strokeDataUnavailable}
           message={strings.skippedMessage(prompt.item.code)}
-          action={{ label: strings.skip, onPress: () => advance(recordOutcome(null)) }}
+          action={{ label: strings.skip, onPress: () => advanceQuestion(recordOutcome(null)) }}
         />
       );
     }
@@ -81,7 +81,7 @@ export function DictationRunner({ title, questions, test, onFinish }: Props): Re
         nextLabel={isLast ? strings.seeResult : strings.next}
         onReplay={replay}
         onAnswered={recordOutcome}
-        onNext={() => advance(outcomes)}
+        onNext={() => advanceQuestion(outcomes)}
       />
     );
   }

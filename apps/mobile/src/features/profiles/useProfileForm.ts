@@ -11,7 +11,7 @@ export interface ProfileFormState {
   isEdited: boolean;
   nameInputRef: RefObject<TextInput | null>;
   changeFields: (changes: Partial<ProfileFields>) => void;
-  submit: () => void;
+  submitFields: () => void;
 }
 
 /** Calls `onSubmit` with valid fields, and at most once, so that a double tap creates one profile. */
@@ -29,7 +29,7 @@ export function useProfileForm(
     setFields((current) => ({ ...current, ...changes }));
   }
 
-  function submit(): void {
+  function submitFields(): void {
     // Not checked while typing: an input method's pinyin is longer than the name that it composes.
     setIsNameChecked(true);
     if (nameError) return nameInputRef.current?.focus();
@@ -45,6 +45,6 @@ export function useProfileForm(
     isEdited: fields.name.trim() !== name || fields.system !== system || fields.grade !== grade,
     nameInputRef,
     changeFields,
-    submit,
+    submitFields,
   };
 }

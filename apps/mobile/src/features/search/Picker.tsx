@@ -15,13 +15,13 @@ interface PickerKeyProps extends Action {
 }
 
 export function PickerKey({ label, size, onPress, children }: PickerKeyProps): ReactNode {
-  function select(): void {
+  function handlePress(): void {
     Keyboard.dismiss();
     onPress();
   }
 
   return (
-    <Touchable label={label} onPress={select} style={[styles.key, { width: size, minHeight: size }]}>
+    <Touchable label={label} onPress={handlePress} style={[styles.key, { width: size, minHeight: size }]}>
       {children}
     </Touchable>
   );

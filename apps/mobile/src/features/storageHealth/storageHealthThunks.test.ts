@@ -51,7 +51,7 @@ let healthyValues;
 let savedTime;
 
 /** Lets each read that hangs run into its timeout. */
-async function settle(promise) {
+async function waitThroughTimeouts(promise) {
   let isSettled = false;
   const result = promise.finally(() => (isSettled = true));
   while (!isSettled) await jest.advanceTimersByTimeAsync(READ_TIMEOUT_MS);
@@ -66,7 +66,7 @@ async function launchWithFault(injectFault, key) {
   const storage = createMemoryStorage(healthyValues);
   await injectFault(storage, key);
   const faultyValue = storage.values.get(key);
-  const app = await settle(launchApp({ storage, clock: createFakeClock(savedTime) }));
+  const app = await waitThroughTimeouts(launchApp({ storage, clock: createFakeClock(savedTime) }));
   return { app, faultyValue };
 }
 
@@ -78,7 +78,7 @@ async function repairFault(storage, key) {
 async function doNewWork(app) {
   if (!app.select(selectActiveProfile)) addProfile(app, { name: '小红' });
   app.dispatch(updateSettings({ leftHanded: true }));
-  await settle(addRowToEveryTable(app));
+  await waitThroughTimeouts(addRowToEveryTable(app));
 }
 
 function expectOldAndNewWork(profiles) {

@@ -20,14 +20,14 @@ export function useStorageRetry(): StorageRetry {
   const { isRetrying } = useAppSelector(selectStorageHealth);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function retry(): Promise<void> {
+  async function retryAndReport(): Promise<void> {
     const isHealthy = await dispatch(retryStorage());
     setHasFailed(!isHealthy);
     if (!isHealthy) AccessibilityInfo.announceForAccessibility(retryFailed);
   }
 
   return {
-    buttonProps: { label, isBusy: isRetrying, onPress: () => void retry() },
+    buttonProps: { label, isBusy: isRetrying, onPress: () => void retryAndReport() },
     failureMessage: hasFailed ? retryFailed : null,
   };
 }

@@ -51,7 +51,7 @@ export function useWritingAttempt({ strokes, record, isModelVisible, onComplete 
   // Two strokes can arrive between renders. Null once the attempt is finished.
   const openSession = useRef<WritingSession | null>(renderedSession);
 
-  function finish(session: WritingSession): void {
+  function finishAttempt(session: WritingSession): void {
     openSession.current = null;
     recorder.finish(session);
   }
@@ -67,13 +67,13 @@ export function useWritingAttempt({ strokes, record, isModelVisible, onComplete 
     setRenderedSession(nextSession);
     if (isAccepted && settings.hapticsEnabled) void impactAsync(ImpactFeedbackStyle.Light);
     recorder.start(record);
-    if (nextSession.isComplete) finish(nextSession);
+    if (nextSession.isComplete) finishAttempt(nextSession);
   }
 
   function giveUp(): void {
     if (!openSession.current) return;
     recorder.start(record);
-    finish(openSession.current);
+    finishAttempt(openSession.current);
   }
 
   const reportCompletion = useEffectEvent(() => onComplete(renderedSession));
